@@ -1,0 +1,15 @@
+import {getThreadPath, type Thread} from '../chat/message';
+
+export const LINK_PREFIX = 'sillage://';
+
+export function getActivityPath(activityId: string): string {
+  return getThreadPath({threadType: 'activity', threadId: activityId});
+}
+
+export function getGroupPath(groupId: string): string {
+  return getThreadPath({threadType: 'group', threadId: groupId});
+}
+
+export function getChatPath(thread: Thread): string {
+  return `${getThreadPath(thread)}/chat`;
+}

@@ -1,0 +1,38 @@
+import type {Activity} from '@sillage/domain/activities/activity';
+import type {Transaction} from 'firebase-admin/firestore';
+
+import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
+import {findDocument} from '../firestore/transactions';
+import {createRefusal} from '../runtime/refusals';
+
+export async function getActivity(transaction: Transaction, activityId: string): Promise<Activity> {
+  const activity = await findDocument(transaction, getActivitiesRef().doc(activityId));
+  if (!activity) {
+    throw createRefusal('not_found', `activities/${activityId} does not exist`);
+  }
+  return activity;
+}
+
+export async function findOrganiserId(
+  transaction: Transaction,
+  activityId: string,
+): Promise<string | null> {
+  const details = await findDocument(transaction, getActivityDetailsRef(activityId));
+  return details?.organiserId ?? null;
+}
+
+/** Check this before anything about another member, so that a known uid cannot be probed. */
+export async function getOrganisedActivity(
+  transaction: Transaction,
+  activityId: string,
+  callerId: string,
+): Promise<Activity> {
+  const [activity, organiserId] = await Promise.all([
+    getActivity(transaction, activityId),
+    findOrganiserId(transaction, activityId),
+  ]);
+  if (organiserId !== callerId) {
+    throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
+  }
+  return activity;
+}

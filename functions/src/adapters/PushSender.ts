@@ -1,0 +1,13 @@
+import type {PushToken} from '@sillage/domain/notifications/pushToken';
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** The in-app path that a tap opens, such as `activities/{id}/chat`. */
+  path: string;
+}
+
+export interface PushSender {
+  registerToken(userId: string, pushToken: PushToken): Promise<void>;
+  sendToUsers(userIds: string[], message: PushMessage): Promise<void>;
+}

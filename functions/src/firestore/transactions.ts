@@ -1,0 +1,18 @@
+import {type DocumentReference, getFirestore, type Transaction} from 'firebase-admin/firestore';
+
+/** The default of 5 is too few when many members act on one activity at once. */
+const MAX_ATTEMPTS = 12;
+
+export function runTransaction<Result>(
+  update: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return getFirestore().runTransaction(update, {maxAttempts: MAX_ATTEMPTS});
+}
+
+export async function findDocument<Model>(
+  transaction: Transaction,
+  reference: DocumentReference<Model>,
+): Promise<Model | null> {
+  const snapshot = await transaction.get(reference);
+  return snapshot.data() ?? null;
+}

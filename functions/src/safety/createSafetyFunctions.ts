@@ -1,0 +1,5 @@
+import type {CloudFunctions, FunctionFactory} from '../runtime/FunctionFactory';
+
+export function createSafetyFunctions(factory: FunctionFactory): CloudFunctions {
+  return {};
+}
