@@ -17,7 +17,7 @@ export const MAINLAND: Territory = {
   bounds: {west: -5.3, south: 41.3, east: 9.7, north: 51.2},
 };
 
-const TERRITORIES: Territory[] = [
+export const TERRITORIES: Territory[] = [
   MAINLAND,
   {timeZone: 'America/Guadeloupe', bounds: {west: -61.9, south: 15.8, east: -60.9, north: 16.6}},
   {timeZone: 'America/Martinique', bounds: {west: -61.3, south: 14.3, east: -60.7, north: 15}},
