@@ -2,7 +2,7 @@ const {kebabCase, mapValues} = require('es-toolkit');
 const {COLORS} = require('./src/theme/colors');
 const {FONT_FAMILIES} = require('./src/theme/fontFamilies');
 
-// PaletteProvider sets these variables, so a subtree can use another colour scheme.
+// The Palette block sets these variables, so a subtree can use another colour scheme.
 const colors = Object.fromEntries(
   Object.keys(COLORS.light)
     .map(kebabCase)

@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
+import {Text} from '@/components/blocks/Text/Text';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {TONES, type Tone} from '@/theme/tones';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  highlight: 'star-four-points',
+  success: 'check-circle',
+  warning: 'alert-outline',
+  danger: 'alert-circle',
+};
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Makes the whole banner a button. It excludes `action`. */
+  onPress?: () => void;
+  action?: {label: string; onPress: () => void};
+  className?: string;
+}
+
+export function Banner({
+  message,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  onPress,
+  action,
+  className,
+}: BannerProps): ReactElement {
+  const {background, color} = TONES[tone];
+  const surface = twMerge(
+    'min-h-11 flex-row items-center gap-2.5 rounded-input px-3.5',
+    background,
+    className,
+  );
+  const content = (
+    <>
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="label" color={color} className="flex-1 py-3">
+        {message}
+      </Text>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable onPress={() => onPress()} pressedScale={0.985} className={surface}>
+        {content}
+        <Icon name="chevron-right" size={20} color={color} />
+      </Touchable>
+    );
+  }
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" className={surface}>
+      {content}
+      {action && (
+        <Touchable
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center"
+        >
+          <Text variant="label" color={color} className="text-right font-extrabold underline">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

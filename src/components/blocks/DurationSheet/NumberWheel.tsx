@@ -1,0 +1,63 @@
+import WheelPicker from '@quidone/react-native-wheel-picker';
+import {selectionAsync} from 'expo-haptics';
+import {useMemo, type ReactElement} from 'react';
+import {View, type AccessibilityActionEvent} from 'react-native';
+import {Text} from '@/components/blocks/Text/Text';
+import {useColors} from '@/hooks/useColors';
+import {FONT_FAMILIES} from '@/theme/fontFamilies';
+
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+interface NumberWheelProps {
+  label: string;
+  unit: string;
+  values: number[];
+  value: number;
+  onChange: (value: number) => void;
+}
+
+export function NumberWheel({
+  label,
+  unit,
+  values,
+  value,
+  onChange,
+}: NumberWheelProps): ReactElement {
+  const colors = useColors();
+  const items = useMemo(() => values.map((item) => ({value: item})), [values]);
+
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
+    const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
+    onChange(values[values.indexOf(value) + offset] ?? value);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={values[0]}
+      aria-valuemax={values.at(-1)}
+      aria-valuenow={value}
+      aria-valuetext={`${value} ${unit}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      className="flex-row items-center gap-2.5"
+    >
+      <WheelPicker
+        data={items}
+        value={value}
+        width={84}
+        itemHeight={44}
+        enableScrollByTapOnItem
+        onValueChanging={() => void selectionAsync()}
+        onValueChanged={({item}) => onChange(item.value)}
+        itemTextStyle={{fontFamily: FONT_FAMILIES.bold, fontSize: 22, color: colors.foreground}}
+        overlayItemStyle={{backgroundColor: colors.foreground, opacity: 0.07, borderRadius: 14}}
+      />
+      <Text variant="cardTitle" color="muted">
+        {unit}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import type {IconName} from '@/components/blocks/Icon/Icon';
+import {IconTile} from '@/components/blocks/IconTile/IconTile';
+import {Landscape} from '@/components/blocks/Landscape/Landscape';
+import {StateMessage, type StateMessageProps} from '@/components/blocks/StateMessage/StateMessage';
+import {useColorScheme} from '@/hooks/useColorScheme';
+import {LANDSCAPE_PALETTES} from '@/theme/landscapePalettes';
+
+interface EmptyStateProps extends StateMessageProps {
+  /** Replaces the landscape where space is short. */
+  icon?: IconName;
+}
+
+export function EmptyState({icon, ...props}: EmptyStateProps): ReactElement {
+  const palette = LANDSCAPE_PALETTES[useColorScheme() === 'dark' ? 'emptyDark' : 'emptyLight'];
+  const illustration = icon ? (
+    <IconTile icon={icon} color="success" size={72} />
+  ) : (
+    <Landscape
+      palette={palette}
+      className="h-[170px] w-[220px] rounded-b-[28px] rounded-t-[110px]"
+    />
+  );
+  return <StateMessage illustration={illustration} {...props} />;
+}

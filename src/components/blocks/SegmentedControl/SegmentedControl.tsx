@@ -1,0 +1,64 @@
+import {selectionAsync} from 'expo-haptics';
+import {useState, type ReactElement} from 'react';
+import {View, type LayoutRectangle} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+import {Text} from '@/components/blocks/Text/Text';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {SegmentThumb} from './SegmentThumb';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = value === undefined ? undefined : layouts[value];
+
+  function handlePress(optionValue: Value): void {
+    void selectionAsync();
+    onChange(optionValue);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={twMerge('flex-row rounded-input bg-field', className)}
+    >
+      {selectedLayout && <SegmentThumb x={selectedLayout.x} width={selectedLayout.width} />}
+      {options.map((option) => (
+        <Touchable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => handlePress(option.value)}
+          onLayout={({nativeEvent: {layout}}) =>
+            setLayouts((current) => ({...current, [option.value]: layout}))
+          }
+          className="min-h-11 shrink grow items-center justify-center px-1"
+        >
+          <Text
+            variant="control"
+            color={option.value === value ? 'foreground' : 'muted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

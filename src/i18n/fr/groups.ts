@@ -1,0 +1,3 @@
+import type {groups as english} from '@/i18n/en/groups';
+
+export const groups: typeof english = {};

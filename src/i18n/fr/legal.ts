@@ -1,0 +1,3 @@
+import type {legal as english} from '@/i18n/en/legal';
+
+export const legal: typeof english = {};

@@ -1,0 +1,3 @@
+import type {safety as english} from '@/i18n/en/safety';
+
+export const safety: typeof english = {};

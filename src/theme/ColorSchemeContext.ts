@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+import type {ColorScheme} from './colors';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
