@@ -3,6 +3,9 @@ import {z} from 'zod';
 import type {User} from '../users/user';
 import {storedDateSchema} from '../validation/storedDate';
 
+/** The same in App Store Connect and in the Play Console. */
+export const PREMIUM_PRODUCT_ID = 'sillage.premium.monthly';
+
 const storeSchema = z.enum(['apple', 'google']);
 
 /** `subscriptions/{uid}` */

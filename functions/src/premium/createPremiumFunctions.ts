@@ -1,5 +1,6 @@
 import type {CloudFunctions, FunctionFactory} from '../runtime/FunctionFactory';
+import {verifyReceipt} from './verifyReceipt';
 
 export function createPremiumFunctions(factory: FunctionFactory): CloudFunctions {
-  return {};
+  return {verifyReceipt: factory.createCallable('verifyReceipt', verifyReceipt)};
 }

@@ -14,6 +14,7 @@ const RATE_LIMITS = {
   participationRequests: {maxCount: 50, windowHours: 24},
   createdActivities: {maxCount: 100, windowHours: 24},
   reports: {maxCount: 20, windowHours: 24},
+  receipts: {maxCount: 30, windowHours: 1},
 };
 
 /** `rateLimits/{name}:{subject}`, a sliding window. A TTL policy deletes it at `expiresAt`. */
