@@ -2,6 +2,8 @@ import {getThreadPath, type Thread} from '../chat/message';
 
 export const LINK_PREFIX = 'sillage://';
 
+export const INBOX_PATH = 'inbox';
+
 export function getActivityPath(activityId: string): string {
   return getThreadPath({threadType: 'activity', threadId: activityId});
 }

@@ -5,3 +5,13 @@ export const pushTokenSchema = z.strictObject({
   token: z.string().regex(/^[\w:.-]{1,4096}$/),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
+
+export function formatPushId({platform, token}: PushToken): string {
+  return `${platform}:${token}`;
+}
+
+/** Splits at the first colon: an FCM token contains colons of its own. */
+export function parsePushId(pushId: string): PushToken {
+  const [platform, ...tokenParts] = pushId.split(':');
+  return pushTokenSchema.parse({platform, token: tokenParts.join(':')});
+}
