@@ -1,0 +1,108 @@
+import {maxBy, sumBy} from 'es-toolkit';
+
+import type {QueryWord} from './parseQuery';
+import {getWordWeight, isDistinctive, isStopWord} from './vocabulary';
+
+const MISSING_WORD_PENALTY = 0.35;
+/** People shorten a name from its end: "Chamonix", not "Blanc", for Chamonix-Mont-Blanc. */
+const MISSING_START_PENALTY = 0.3;
+const WORD_ORDER_PENALTY = 0.15;
+
+/** Query words that can stand for an indexed term, with a quality of 1 if they equal it. */
+export interface TermHit {
+  words: QueryWord[];
+  quality: number;
+}
+
+export type TermHits = Map<string, TermHit[]>;
+
+export interface NameMatch {
+  score: number;
+  /** The query words that the name accounts for, in the name's order. */
+  matchedWords: QueryWord[];
+  /** Every distinctive word of the name is in the query. */
+  isComplete: boolean;
+  /** The first distinctive word of the name is in the query. */
+  hasStart: boolean;
+  /** Every word of the name, articles aside, is in the query as it is spelt. */
+  isExact: boolean;
+}
+
+/** Assigns query words to the words of a name, from the end, where an address has its commune. */
+function alignWords(nameWords: string[], hits: TermHits): (TermHit | undefined)[] {
+  const alignment: (TermHit | undefined)[] = nameWords.map(() => undefined);
+  const usedWords = new Set<QueryWord>();
+  let nextIndex = Infinity;
+
+  function findBestHit(term: string): TermHit | undefined {
+    const freeHits = hits.get(term)?.filter(({words}) => !words.some((w) => usedWords.has(w)));
+    return maxBy(freeHits ?? [], (hit) => {
+      const lastIndex = hit.words.at(-1)?.index ?? 0;
+      const closeness = lastIndex < nextIndex ? lastIndex / 1000 : 0;
+      return hit.quality + closeness;
+    });
+  }
+
+  for (let position = nameWords.length - 1; position >= 0; position--) {
+    const word = nameWords[position] ?? '';
+    const wordHit = findBestHit(word);
+    const pairHit = position > 0 ? findBestHit(nameWords[position - 1] + word) : undefined;
+    const isPair = pairHit?.quality === 1 && wordHit?.quality !== 1;
+    const hit = isPair ? pairHit : wordHit;
+    if (hit) {
+      alignment[position] = hit;
+      hit.words.forEach((usedWord) => usedWords.add(usedWord));
+      nextIndex = hit.words[0]?.index ?? 0;
+    }
+    if (isPair) {
+      position--;
+      alignment[position] = hit;
+    }
+  }
+  return alignment;
+}
+
+/** An article only counts beside another matched word: a long query has many unrelated ones. */
+function dropStrayArticles(
+  nameWords: string[],
+  alignment: (TermHit | undefined)[],
+): (TermHit | undefined)[] {
+  const getIndex = (position: number) => alignment[position]?.words[0]?.index ?? NaN;
+  return alignment.map((hit, position) => {
+    const isAdjacent =
+      Math.abs(getIndex(position) - getIndex(position - 1)) <= 1 ||
+      Math.abs(getIndex(position + 1) - getIndex(position)) <= 1;
+    return isStopWord(nameWords[position] ?? '') && !isAdjacent ? undefined : hit;
+  });
+}
+
+function countOrderBreaks(matchedWords: QueryWord[]): number {
+  return matchedWords.filter((word, position) => {
+    const previousWord = matchedWords[position - 1];
+    return previousWord !== undefined && word.index !== previousWord.index + 1;
+  }).length;
+}
+
+export function matchName(nameWords: string[], hits: TermHits): NameMatch {
+  const alignment = dropStrayArticles(nameWords, alignWords(nameWords, hits));
+  const alignedWords = nameWords.map((word, position) => ({word, hit: alignment[position]}));
+  const distinctiveWords = alignedWords.filter(({word}) => isDistinctive(word));
+  const usedHits = [...new Set(alignment)].filter((hit) => hit !== undefined);
+  const matchedWords = usedHits.flatMap(({words}) => words);
+  const hasStart = distinctiveWords.length === 0 || distinctiveWords[0]?.hit !== undefined;
+
+  const wordScore = sumBy(
+    alignedWords,
+    ({word, hit}) => getWordWeight(word) * (hit ? hit.quality : -MISSING_WORD_PENALTY),
+  );
+  return {
+    score:
+      wordScore -
+      WORD_ORDER_PENALTY * countOrderBreaks(matchedWords) -
+      (hasStart ? 0 : MISSING_START_PENALTY),
+    matchedWords,
+    isComplete: distinctiveWords.every(({hit}) => hit),
+    hasStart,
+    isExact: alignedWords.every(({word, hit}) => isStopWord(word) || hit?.quality === 1),
+  };
+}
