@@ -54,11 +54,16 @@ function createNativeProject(displayName, platform, testMatch) {
   return {
     ...sharedOptions,
     displayName,
+    // Names the cache directory, which the projects of one platform share.
+    id: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: `${SUPPORT_DIRECTORY}/resolveNativeModule.js`,
     transform: {
-      '\\.mjs$': ['babel-jest', babelOptions],
+      '/node_modules/.+\\.(mjs|[jt]sx?)$': [
+        `${SUPPORT_DIRECTORY}/transformPackage.js`,
+        babelOptions,
+      ],
       '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
