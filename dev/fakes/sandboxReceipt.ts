@@ -1,6 +1,5 @@
 import type {VerifiedPurchase} from '@functions/adapters/ReceiptVerifier';
-
-export const SANDBOX_PRODUCT_ID = 'sillage.premium.monthly';
+import {PREMIUM_PRODUCT_ID} from '@sillage/domain/premium/subscription';
 
 type SandboxPurchase = Omit<VerifiedPurchase, 'productId'>;
 
@@ -17,7 +16,7 @@ export function readSandboxReceipt(receipt: string): VerifiedPurchase | null {
   return {
     purchaseId,
     state,
-    productId: SANDBOX_PRODUCT_ID,
+    productId: PREMIUM_PRODUCT_ID,
     expiresAt: new Date(Number(expiresAtMs)),
   };
 }
