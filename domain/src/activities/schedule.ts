@@ -6,6 +6,7 @@ import type {ValidationCode} from '../validation/validationCode';
 import type {Activity, ActivityStatus} from './activity';
 
 const HOURS_PER_DAY = 24;
+const REMINDER_LEAD_HOURS = 2;
 
 export function getStartAtError(startAt: Date, now: Date): ValidationCode | null {
   if (startAt < addMinutes(now, LIMITS.startMinLeadMinutes)) {
@@ -31,15 +32,27 @@ export function hasStarted(activity: Pick<Activity, 'startAt'>, now: Date): bool
   return activity.startAt <= now;
 }
 
+export function getChatReadOnlyAt(activity: Pick<Activity, 'endAt'>): Date {
+  return addHours(activity.endAt, LIMITS.chatWritableDays * HOURS_PER_DAY);
+}
+
 export function isChatWritable(activity: Pick<Activity, 'endAt'>, now: Date): boolean {
-  return now < addHours(activity.endAt, LIMITS.chatWritableDays * HOURS_PER_DAY);
+  return now < getChatReadOnlyAt(activity);
+}
+
+export function getReminderAt(activity: Pick<Activity, 'startAt'>): Date {
+  return subHours(activity.startAt, REMINDER_LEAD_HOURS);
+}
+
+export function getMinimumCheckAt(activity: Pick<Activity, 'startAt'>): Date {
+  return subHours(activity.startAt, LIMITS.minimumNoticeHours);
 }
 
 export function isMinimumNoticeDue(activity: Activity, now: Date): boolean {
   return (
     activity.status === 'open' &&
     activity.acceptedCount < (activity.minParticipants ?? 0) &&
-    now >= subHours(activity.startAt, LIMITS.minimumNoticeHours) &&
+    now >= getMinimumCheckAt(activity) &&
     !hasStarted(activity, now)
   );
 }

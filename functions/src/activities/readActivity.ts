@@ -1,4 +1,4 @@
-import type {Activity} from '@sillage/domain/activities/activity';
+import type {Activity, ActivityDetails} from '@sillage/domain/activities/activity';
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
@@ -11,6 +11,17 @@ export async function getActivity(transaction: Transaction, activityId: string):
     throw createRefusal('not_found', `activities/${activityId} does not exist`);
   }
   return activity;
+}
+
+export async function getActivityDetails(
+  transaction: Transaction,
+  activityId: string,
+): Promise<ActivityDetails> {
+  const details = await findDocument(transaction, getActivityDetailsRef(activityId));
+  if (!details) {
+    throw createRefusal('not_found', `activities/${activityId} does not exist`);
+  }
+  return details;
 }
 
 export async function findOrganiserId(
