@@ -14,6 +14,8 @@ module.exports = {
   content: {relative: true, files: ['./src/**/*.{ts,tsx}', './dev/{web,phone}/**/*.tsx']},
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native has no default styles to reset.
+  corePlugins: {preflight: false},
   theme: {
     colors: {...colors, transparent: 'transparent'},
     // Android cannot select a weight of a bundled font, so `font-bold` selects a family instead.

@@ -3,7 +3,6 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '@/components/blocks/Badge/Badge';
 import {CapacityBadge} from '@/components/blocks/CapacityBadge/CapacityBadge';
 import {Card} from '@/components/blocks/Card/Card';
 import {Divider} from '@/components/blocks/Divider/Divider';
@@ -42,6 +41,11 @@ export function ActivityCard({
     activity.areaLabel,
     distanceAwayKm !== null && formatter.formatDistanceAway(distanceAwayKm),
   ]).join(' · ');
+  const isMembersOnly = activity.visibility === 'members';
+  const audience = compact([
+    isMembersOnly && t('common.membersOnly'),
+    !isGroupNameHidden && activity.groupName,
+  ]).join(' · ');
 
   return (
     <Card {...cardProps}>
@@ -57,29 +61,28 @@ export function ActivityCard({
           <Text variant="caption" color="muted" numberOfLines={2}>
             {location}
           </Text>
-          {activity.groupName !== null && !isGroupNameHidden && (
+          {audience !== '' && (
             <View className="flex-row items-center gap-1">
-              <Icon name="account-group" size={15} color="muted" />
+              <Icon
+                name={isMembersOnly ? 'lock-outline' : 'account-group'}
+                size={15}
+                color="muted"
+              />
               <Text variant="label" color="muted" numberOfLines={1} className="shrink">
-                {activity.groupName}
+                {audience}
               </Text>
             </View>
           )}
         </View>
       </View>
-      <View className="mt-2.5 flex-row flex-wrap gap-x-5">
+      <View className="mt-2.5 flex-row flex-wrap gap-x-4">
         <Figure {...formatter.getDistanceFigure(activity.distanceKm)} />
         <Figure {...formatter.getDurationFigure(activity.durationMin)} />
         <Figure {...formatter.getPaceFigure(activity)} />
       </View>
       <Divider className="my-3" />
-      <View className="flex-row flex-wrap items-center justify-end gap-1.5">
-        <View className="grow">
-          <LevelIndicator level={activity.level} />
-        </View>
-        {activity.visibility === 'members' && (
-          <Badge icon="lock-outline" label={t('common.membersOnly')} />
-        )}
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <LevelIndicator level={activity.level} />
         <CapacityBadge activity={activity} />
       </View>
     </Card>

@@ -19,7 +19,7 @@ const VARIANTS = {
 } satisfies Record<string, {background: string; color: ColorToken}>;
 
 const SIZES = {
-  large: {surface: 'min-h-[52px] gap-2 rounded-[16px] px-4', text: 'text-[16px]', iconSize: 20},
+  large: {surface: 'min-h-[52px] gap-2 rounded-[16px] px-3', text: 'text-[16px]', iconSize: 20},
   medium: {surface: 'min-h-11 gap-2 rounded-[14px] px-4', text: 'text-[15px]', iconSize: 18},
   small: {surface: 'min-h-[30px] gap-1 rounded-full px-3', text: 'text-[13px]', iconSize: 15},
 };

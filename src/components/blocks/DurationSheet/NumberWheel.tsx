@@ -1,6 +1,6 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
 import {selectionAsync} from 'expo-haptics';
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {Text} from '@/components/blocks/Text/Text';
 import {useColors} from '@/hooks/useColors';
@@ -25,6 +25,9 @@ export function NumberWheel({
 }: NumberWheelProps): ReactElement {
   const colors = useColors();
   const items = useMemo(() => values.map((item) => ({value: item})), [values]);
+  // The picker's initial offset is not reliable before layout, so it scrolls to `value` afterwards.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
 
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
     const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -42,15 +45,17 @@ export function NumberWheel({
       aria-valuetext={`${value} ${unit}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
+      onLayout={() => setIsLaidOut(true)}
+      onTouchStart={() => setIsTouched(true)}
       className="flex-row items-center gap-2.5"
     >
       <WheelPicker
         data={items}
-        value={value}
+        value={isLaidOut ? value : 0}
         width={84}
         itemHeight={44}
         enableScrollByTapOnItem
-        onValueChanging={() => void selectionAsync()}
+        onValueChanging={isTouched ? () => void selectionAsync() : undefined}
         onValueChanged={({item}) => onChange(item.value)}
         itemTextStyle={{fontFamily: FONT_FAMILIES.bold, fontSize: 22, color: colors.foreground}}
         overlayItemStyle={{backgroundColor: colors.foreground, opacity: 0.07, borderRadius: 14}}

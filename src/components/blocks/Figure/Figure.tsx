@@ -30,10 +30,10 @@ export function Figure({
         </Text>
       )}
       <Text className={SIZES[size]}>
-        {value}
+        {unit === '' ? value : `${value} `}
         {unit !== '' && (
           <Text color="muted" className="font-semibold text-[12px] tracking-normal">
-            {` ${unit}`}
+            {unit}
           </Text>
         )}
       </Text>

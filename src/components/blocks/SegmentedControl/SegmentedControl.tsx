@@ -1,10 +1,12 @@
 import {selectionAsync} from 'expo-haptics';
 import {useState, type ReactElement} from 'react';
-import {View, type LayoutRectangle} from 'react-native';
+import {useWindowDimensions, View, type LayoutRectangle} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {Text} from '@/components/blocks/Text/Text';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {SegmentThumb} from './SegmentThumb';
+
+const MIN_REGULAR_SEGMENT_WIDTH = 88;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -23,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const isCompact = useWindowDimensions().width / options.length < MIN_REGULAR_SEGMENT_WIDTH;
   const selectedLayout = value === undefined ? undefined : layouts[value];
 
   function handlePress(optionValue: Value): void {
@@ -53,6 +56,7 @@ export function SegmentedControl<Value extends string>({
             color={option.value === value ? 'foreground' : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            className={isCompact ? 'text-[12px]' : undefined}
             maxFontSizeMultiplier={1.3}
           >
             {option.label}

@@ -1,10 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {Portal} from '@gorhom/portal';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Overlay} from '@/components/blocks/Overlay/Overlay';
+import {Portal} from '@/components/blocks/Portal/Portal';
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetBackground, SheetHandle} from './SheetChrome';
 import {SheetContent, type SheetContentProps} from './SheetContent';

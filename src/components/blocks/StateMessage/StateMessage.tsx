@@ -30,8 +30,8 @@ export function StateMessage({
   const content = (
     <View className="w-full max-w-[400px] items-center gap-5 self-center px-6 py-8">
       {illustration}
-      <View className="gap-2 px-2">
-        <Text role="heading" variant="heading" className="text-center">
+      <View className="items-center gap-2 px-2">
+        <Text role="heading" variant="heading" className="max-w-[290px] text-center">
           {title}
         </Text>
         {message !== undefined && (

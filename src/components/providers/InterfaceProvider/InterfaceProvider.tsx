@@ -1,10 +1,10 @@
-import {PortalHost, PortalProvider} from '@gorhom/portal';
 import {useColorScheme} from 'nativewind';
 import type {ReactElement, ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Palette} from '@/components/blocks/Palette/Palette';
+import {PortalHost} from '@/components/blocks/Portal/PortalHost';
 import {ConfirmationProvider} from '@/components/providers/ConfirmationProvider/ConfirmationProvider';
 import {ToastProvider} from '@/components/providers/ToastProvider/ToastProvider';
 
@@ -21,12 +21,12 @@ export function InterfaceProvider({children}: {children: ReactNode}): ReactEleme
         <KeyboardProvider>
           <Palette scheme={colorScheme === 'dark' ? 'dark' : 'light'}>
             <ToastProvider>
-              <PortalProvider shouldAddRootHost={false}>
+              {/* Two hosts: a screen's sheet can request a confirmation, which opens above it. */}
+              <PortalHost>
                 <ConfirmationProvider>
-                  {children}
-                  <PortalHost name="root" />
+                  <PortalHost>{children}</PortalHost>
                 </ConfirmationProvider>
-              </PortalProvider>
+              </PortalHost>
             </ToastProvider>
           </Palette>
         </KeyboardProvider>
