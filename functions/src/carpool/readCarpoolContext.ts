@@ -1,0 +1,47 @@
+import type {Activity} from '@sillage/domain/activities/activity';
+import type {CarpoolOffer, CarpoolSeat} from '@sillage/domain/carpool/carpool';
+import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
+import {isAccepted} from '@sillage/domain/participations/participationRules';
+import type {Transaction} from 'firebase-admin/firestore';
+
+import {getActivitiesRef, getCarpoolOffersRef, getParticipationsRef} from '../firestore/references';
+import {findDocument} from '../firestore/transactions';
+import {createRefusal} from '../runtime/refusals';
+import {readCarpool} from './carpoolEffects';
+
+interface CarpoolContext {
+  activity: Activity;
+  carpool: Carpool;
+  callerAlias: string;
+  /** The offer that the input names, whatever its status. */
+  offer: CarpoolOffer | null;
+}
+
+/** The read phase of every carpool callable. Refuses a caller who is not accepted. */
+export async function readCarpoolContext(
+  transaction: Transaction,
+  callerId: string,
+  {activityId, offerId}: {activityId: string; offerId: string},
+): Promise<CarpoolContext> {
+  const [activity, participation, offer, carpool] = await Promise.all([
+    findDocument(transaction, getActivitiesRef().doc(activityId)),
+    findDocument(transaction, getParticipationsRef(activityId).doc(callerId)),
+    findDocument(transaction, getCarpoolOffersRef(activityId).doc(offerId)),
+    readCarpool(transaction, activityId),
+  ]);
+  if (!activity) {
+    throw createRefusal('not_found', `activities/${activityId} does not exist`);
+  }
+  if (!participation || !isAccepted(participation)) {
+    throw createRefusal('not_allowed', `The caller is not accepted in activities/${activityId}`);
+  }
+  return {activity, carpool, offer, callerAlias: participation.alias};
+}
+
+export function findActiveSeat(
+  {seats}: Carpool,
+  offerId: string,
+  userId: string,
+): CarpoolSeat | null {
+  return seats.find((seat) => seat.offerId === offerId && seat.userId === userId) ?? null;
+}
