@@ -55,15 +55,20 @@ service cloud.firestore {
       return '[\\s\\v\\p{Z}\\x{200B}-\\x{200D}\\x{2060}\\x{FEFF}]*';
     }
 
-    // `matches` fails on any type but a string.
+    // Counts code points, as the input schemas do; `size()` alone counts an emoji twice.
+    // It fails on any type but a string.
+    function getLength(text) {
+      return text.replace('(?s).', '.').size();
+    }
+
     function isText(value, maxLength) {
-      return value.size() <= maxLength
+      return getLength(value) <= maxLength
         && !value.matches(getBlankPattern());
     }
 
     function isAlias(value) {
       return isText(value, 30)
-        && value.size() >= 2;
+        && getLength(value) >= 2;
     }
 
     function isCoordinate(value, maxDegrees) {
