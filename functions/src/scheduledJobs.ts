@@ -1,3 +1,4 @@
+import {finishAccountDeletions} from './account/finishAccountDeletions';
 import {checkMinimumParticipants} from './activities/checkMinimumParticipants';
 import {eraseExpiredContacts} from './activities/eraseExpiredContacts';
 import {markPastActivities} from './activities/markPastActivities';
@@ -13,4 +14,5 @@ export const SCHEDULED_JOBS: Record<string, {schedule: string; job: Job}> = {
   eraseExpiredContacts: {schedule: 'every 60 minutes', job: eraseExpiredContacts},
   redeliverNotifications: {schedule: 'every 5 minutes', job: redeliverNotifications},
   refreshSubscriptions: {schedule: 'every 15 minutes', job: refreshSubscriptions},
+  finishAccountDeletions: {schedule: 'every 15 minutes', job: finishAccountDeletions},
 };

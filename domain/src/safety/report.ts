@@ -14,7 +14,7 @@ export const REPORT_REASONS = [
 export const reportReasonSchema = z.enum(REPORT_REASONS, 'required');
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-const reportTargetSchema = z.discriminatedUnion('type', [
+export const reportTargetSchema = z.discriminatedUnion('type', [
   z.strictObject({type: z.literal('activity'), activityId: idSchema}),
   z.strictObject({type: z.literal('group'), groupId: idSchema}),
   z.strictObject({type: z.literal('message'), messageId: idSchema, ...threadSchema.shape}),

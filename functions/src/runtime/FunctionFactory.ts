@@ -24,6 +24,12 @@ export type CloudFunctions = Record<string, object>;
 
 type Callable = CallableFunction<unknown, unknown>;
 
+interface CallableOptions {
+  timeoutSeconds?: number;
+  /** Replaces the tombstone check. */
+  assertAccess?: (caller: Caller) => Promise<void>;
+}
+
 /** Google's front end appends the client's address; earlier entries come from the client. */
 function getClientIpAddress({rawRequest}: CallableRequest): string {
   const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
@@ -39,11 +45,15 @@ export class FunctionFactory {
     this.getDependencies = getDependencies;
   }
 
-  createCallable<Name extends CallableName>(name: Name, handler: Handler<Name>): Callable {
-    return onCall(async ({auth, data}) => {
+  createCallable<Name extends CallableName>(
+    name: Name,
+    handler: Handler<Name>,
+    {assertAccess = assertAccountActive, ...httpsOptions}: CallableOptions = {},
+  ): Callable {
+    return onCall(httpsOptions, async ({auth, data}) => {
       const caller = getSignedInCaller(auth);
       const input = parseCallableInput(name, data);
-      await assertAccountActive(caller);
+      await assertAccess(caller);
       return handler(this.getDependencies(), caller, input);
     });
   }

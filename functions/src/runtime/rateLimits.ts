@@ -1,6 +1,6 @@
 import {storedDateSchema} from '@sillage/domain/validation/storedDate';
 import {addHours, subHours} from 'date-fns';
-import type {Transaction} from 'firebase-admin/firestore';
+import {getFirestore, type Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import {getCollection} from '../firestore/references';
@@ -27,6 +27,18 @@ interface RateLimitUse {
   useCount?: number;
 }
 
+function getUsageRef(name: string, subject: string) {
+  return getCollection('rateLimits', usageSchema).doc(`${name}:${subject}`);
+}
+
+export async function eraseRateLimits(subject: string): Promise<void> {
+  const batch = getFirestore().batch();
+  for (const name of Object.keys(RATE_LIMITS)) {
+    batch.delete(getUsageRef(name, subject));
+  }
+  await batch.commit();
+}
+
 /**
  * Refuses past the limit. Otherwise returns the function that records the use, for the
  * transaction's write phase.
@@ -36,7 +48,7 @@ export async function checkRateLimit(
   {name, subject, now, useCount = 1}: RateLimitUse,
 ): Promise<() => void> {
   const {maxCount, windowHours} = RATE_LIMITS[name];
-  const reference = getCollection('rateLimits', usageSchema).doc(`${name}:${subject}`);
+  const reference = getUsageRef(name, subject);
   const usage = await findDocument(transaction, reference);
   const windowStart = subHours(now, windowHours);
   const usedAt = [

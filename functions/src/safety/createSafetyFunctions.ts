@@ -1,5 +1,6 @@
 import type {CloudFunctions, FunctionFactory} from '../runtime/FunctionFactory';
+import {createReport} from './createReport';
 
 export function createSafetyFunctions(factory: FunctionFactory): CloudFunctions {
-  return {};
+  return {createReport: factory.createCallable('createReport', createReport)};
 }

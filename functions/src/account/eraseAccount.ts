@@ -1,0 +1,64 @@
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import {eraseSignInState} from '../auth/signInAccount';
+import type {Dependencies} from '../Dependencies';
+import {getUsersRef} from '../firestore/references';
+import {writePages} from '../firestore/writePages';
+import {getSubscriptionsRef, queryUserPurchases} from '../premium/purchases';
+import {eraseRateLimits} from '../runtime/rateLimits';
+import {getReportsRef} from '../safety/reports';
+import {releaseAccount} from './releaseAccount';
+import {queryBlocksOfUser, queryUserMessages} from './userQueries';
+
+function anonymiseMessages(userId: string, shouldEraseMessages: boolean): Promise<void> {
+  const fields = {senderId: null, senderAlias: null, ...(shouldEraseMessages && {body: null})};
+  return writePages(queryUserMessages(userId), (batch, {ref}) => batch.update(ref, fields));
+}
+
+/** A report about content stays, since the content may too. A comment may name either member. */
+async function anonymiseReports(userId: string): Promise<void> {
+  await writePages(getReportsRef().where('authorId', '==', userId), (batch, snapshot) => {
+    if (snapshot.data().target.type === 'member') {
+      batch.delete(snapshot.ref);
+    } else {
+      batch.update(snapshot.ref, {authorId: null, reportedText: null, comment: null});
+    }
+  });
+  await writePages(getReportsRef().where('reporterId', '==', userId), (batch, {ref}) =>
+    batch.update(ref, {reporterId: null, comment: null}),
+  );
+}
+
+async function eraseSubscription(userId: string): Promise<void> {
+  await writePages(queryUserPurchases(userId), (batch, {ref}) => batch.delete(ref));
+  await getSubscriptionsRef().doc(userId).delete();
+}
+
+/** Unlike `deleteUser`, `deleteUsers` succeeds for a uid that is already deleted. */
+async function deleteAuthUser(userId: string): Promise<void> {
+  const {errors} = await getAuth().deleteUsers([userId]);
+  if (errors[0]) {
+    throw new Error(`Deleting Auth user ${userId} failed: ${errors[0].error.message}`);
+  }
+}
+
+/**
+ * Each step selects only what remains, so a repeat completes an interrupted run. The Auth user
+ * goes last, so that the app can refresh its ID token for a retry.
+ */
+export async function eraseAccount(
+  dependencies: Pick<Dependencies, 'clock'>,
+  userId: string,
+  shouldEraseMessages: boolean,
+): Promise<void> {
+  await releaseAccount(dependencies, userId);
+  await anonymiseMessages(userId, shouldEraseMessages);
+  await writePages(queryBlocksOfUser(userId), (batch, {ref}) => batch.delete(ref));
+  await anonymiseReports(userId);
+  await eraseSubscription(userId);
+  await eraseRateLimits(userId);
+  await getFirestore().recursiveDelete(getUsersRef().doc(userId));
+  await eraseSignInState(userId);
+  await deleteAuthUser(userId);
+}
