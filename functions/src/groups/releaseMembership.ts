@@ -24,7 +24,7 @@ async function findSuccessorId(
  * longest-standing member, and a group with no other member is deleted.
  */
 export async function releaseMembership(
-  dependencies: Dependencies,
+  dependencies: Pick<Dependencies, 'clock'>,
   groupId: string,
   userId: string,
 ): Promise<void> {
