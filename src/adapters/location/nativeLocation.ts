@@ -1,0 +1,35 @@
+import {withTimeout} from 'es-toolkit';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  type LocationObject,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import {toPermissionStatus} from '../toPermissionStatus';
+import type {DeviceLocation} from './DeviceLocation';
+
+const FIX_TIMEOUT_MS = 10_000;
+const COARSE_MAX_AGE_MS = 10 * 60_000;
+
+async function getCoarsePosition(): Promise<LocationObject> {
+  const recentPosition = await getLastKnownPositionAsync({maxAge: COARSE_MAX_AGE_MS});
+  return recentPosition ?? getCurrentPositionAsync({accuracy: Accuracy.Balanced});
+}
+
+function getPrecisePosition(): Promise<LocationObject> {
+  return getCurrentPositionAsync({accuracy: Accuracy.High});
+}
+
+export const nativeLocation: DeviceLocation = {
+  getPermission: async () => toPermissionStatus(await getForegroundPermissionsAsync()),
+  requestPermission: async () => toPermissionStatus(await requestForegroundPermissionsAsync()),
+  async getPosition(accuracy) {
+    const {coords} = await withTimeout(
+      accuracy === 'coarse' ? getCoarsePosition : getPrecisePosition,
+      FIX_TIMEOUT_MS,
+    );
+    return {lat: coords.latitude, lon: coords.longitude};
+  },
+};

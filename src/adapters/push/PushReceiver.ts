@@ -1,0 +1,14 @@
+import type {PushToken} from '@sillage/domain/notifications/pushToken';
+import type {Unsubscribe} from '@/types/Observer';
+import type {PermissionStatus} from '@/types/PermissionStatus';
+
+export interface PushReceiver {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  getToken(): Promise<PushToken>;
+  /** Invalidates the device's token and clears its delivered notifications. */
+  deleteToken(): Promise<void>;
+  watchToken(listener: (token: PushToken) => void): Unsubscribe;
+  /** Reports the in-app path of each tapped push, including the one that launched the app. */
+  watchTaps(listener: (path: string) => void): Unsubscribe;
+}

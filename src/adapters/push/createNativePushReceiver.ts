@@ -1,0 +1,48 @@
+import {type PushToken, pushTokenSchema} from '@sillage/domain/notifications/pushToken';
+import * as Notifications from 'expo-notifications';
+import {toPermissionStatus} from '../toPermissionStatus';
+import type {PushReceiver} from './PushReceiver';
+
+function toPushToken({type, data}: Notifications.DevicePushToken): PushToken {
+  return pushTokenSchema.parse({platform: type, token: data});
+}
+
+export function createNativePushReceiver(): PushReceiver {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+    requestPermission: async () =>
+      toPermissionStatus(await Notifications.requestPermissionsAsync()),
+    getToken: async () => toPushToken(await Notifications.getDevicePushTokenAsync()),
+    async deleteToken() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
+    watchToken(listener) {
+      const subscription = Notifications.addPushTokenListener((token) =>
+        listener(toPushToken(token)),
+      );
+      return () => subscription.remove();
+    },
+    watchTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        const path = response?.notification.request.content.data?.path;
+        if (typeof path === 'string') {
+          Notifications.clearLastNotificationResponse();
+          listener(path);
+        }
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+}

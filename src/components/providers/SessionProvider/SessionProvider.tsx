@@ -1,0 +1,26 @@
+import {useSetAtom} from 'jotai';
+import {type ReactNode, useEffect, useState} from 'react';
+import {useDependencies} from '@/hooks/useDependencies';
+import {userIdAtom} from '@/state/sessionAtoms';
+import {loadStoredValuesAtom} from '@/state/storedValues';
+
+/** Loads the stored session and settings, then keeps the session in step with Firebase Auth. */
+export function SessionProvider({children}: {children: ReactNode}): ReactNode {
+  const {authService, linkService} = useDependencies();
+  const loadStoredValues = useSetAtom(loadStoredValuesAtom);
+  const setUserId = useSetAtom(userIdAtom);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    void loadStoredValues().finally(() => setIsLoaded(true));
+  }, [loadStoredValues]);
+
+  useEffect(
+    () => (isLoaded ? authService.watchUserId(setUserId) : undefined),
+    [authService, isLoaded, setUserId],
+  );
+
+  useEffect(() => linkService.collectLinks(), [linkService]);
+
+  return isLoaded ? children : null;
+}

@@ -1,0 +1,3 @@
+export function ActivityDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ParticipantsScreen(): null {
+  return null;
+}

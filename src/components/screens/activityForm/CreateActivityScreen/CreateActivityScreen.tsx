@@ -1,0 +1,3 @@
+export function CreateActivityScreen(): null {
+  return null;
+}

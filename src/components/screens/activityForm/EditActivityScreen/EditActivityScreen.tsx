@@ -1,0 +1,3 @@
+export function EditActivityScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignInCodeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignInEmailScreen(): null {
+  return null;
+}

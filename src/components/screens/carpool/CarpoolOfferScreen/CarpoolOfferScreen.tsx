@@ -1,0 +1,3 @@
+export function CarpoolOfferScreen(): null {
+  return null;
+}

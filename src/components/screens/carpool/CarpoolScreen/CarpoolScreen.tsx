@@ -1,0 +1,3 @@
+export function CarpoolScreen(): null {
+  return null;
+}

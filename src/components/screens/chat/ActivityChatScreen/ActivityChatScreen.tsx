@@ -1,0 +1,3 @@
+export function ActivityChatScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GroupChatScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CreateGroupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditGroupScreen(): null {
+  return null;
+}

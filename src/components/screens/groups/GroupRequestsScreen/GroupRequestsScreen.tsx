@@ -1,0 +1,3 @@
+export function GroupRequestsScreen(): null {
+  return null;
+}

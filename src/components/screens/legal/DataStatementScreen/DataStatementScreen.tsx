@@ -1,0 +1,3 @@
+export function DataStatementScreen(): null {
+  return null;
+}

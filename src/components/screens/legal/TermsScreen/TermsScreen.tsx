@@ -1,0 +1,3 @@
+export function TermsScreen(): null {
+  return null;
+}

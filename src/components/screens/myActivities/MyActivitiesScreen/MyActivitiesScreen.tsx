@@ -1,0 +1,3 @@
+export function MyActivitiesScreen(): null {
+  return null;
+}

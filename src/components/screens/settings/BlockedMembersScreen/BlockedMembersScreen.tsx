@@ -1,0 +1,3 @@
+export function BlockedMembersScreen(): null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Activity} from '@sillage/domain/activities/activity';
+import {useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {getActivityKey} from '@/cache/queryKeys';
+
+/** Opens the detail screen with the card's data, so that its first frame has content. */
+export function useOpenActivity(): (activity: Activity) => void {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  return useCallback(
+    (activity) => {
+      queryClient.setQueryData<Activity | null>(getActivityKey(activity.id), (cachedActivity) =>
+        cachedActivity && cachedActivity.updatedAt >= activity.updatedAt
+          ? cachedActivity
+          : activity,
+      );
+      navigation.navigate('ActivityDetail', {activityId: activity.id});
+    },
+    [navigation, queryClient],
+  );
+}

@@ -1,0 +1,50 @@
+import {disableNetwork, doc, enableNetwork, onSnapshot} from 'firebase/firestore';
+import type {NetworkMonitor} from '@/adapters/network/NetworkMonitor';
+import type {Unsubscribe} from '@/types/Observer';
+import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+
+export class ConnectionService {
+  private isDeviceConnected = true;
+
+  constructor(
+    private readonly firebase: FirebaseClient,
+    private readonly network: NetworkMonitor,
+  ) {}
+
+  /** Online means that the device has a network and, once signed in, that Firestore answers. */
+  watchOnlineState(userId: string | null, listener: (isOnline: boolean) => void): Unsubscribe {
+    const {firestore} = this.firebase;
+    let isServerReachable = true;
+    const reportState = (): void => listener(this.isDeviceConnected && isServerReachable);
+
+    const unsubscribeFromNetwork = this.network.watchConnection((isConnected) => {
+      if (isConnected !== this.isDeviceConnected) {
+        this.isDeviceConnected = isConnected;
+        // The SDK has no network monitor on a phone, and would back off for up to a minute.
+        void (isConnected ? enableNetwork(firestore) : disableNetwork(firestore));
+      }
+      reportState();
+    });
+    if (userId === null) {
+      return unsubscribeFromNetwork;
+    }
+
+    const unsubscribeFromServer = onSnapshot(
+      doc(firestore, 'users', userId),
+      {includeMetadataChanges: true},
+      ({metadata}) => {
+        isServerReachable = !metadata.fromCache;
+        reportState();
+      },
+      () => {
+        // A refusal is an answer. The profile's own listener shows the error.
+        isServerReachable = true;
+        reportState();
+      },
+    );
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromServer();
+    };
+  }
+}

@@ -1,0 +1,5 @@
+import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+
+export class DiscoverService {
+  constructor(private readonly firebase: FirebaseClient) {}
+}

@@ -1,0 +1,2 @@
+/** `denied` means that only the system settings can grant it. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
