@@ -1,8 +1,8 @@
-import type {Receipt} from '@sillage/domain/premium/subscription';
+import {PREMIUM_PRODUCT_ID, type Receipt} from '@sillage/domain/premium/subscription';
 import {addMonths} from 'date-fns';
 import type {Billing, Product, PurchaseResult} from '@/adapters/billing/Billing';
 import {ClientError} from '@/utils/errors/ClientError';
-import {createSandboxReceipt, SANDBOX_PRODUCT_ID} from './sandboxReceipt';
+import {createSandboxReceipt} from './sandboxReceipt';
 
 /** The sandbox store. */
 export class FakeBilling implements Billing {
@@ -12,7 +12,7 @@ export class FakeBilling implements Billing {
 
   async getProducts(): Promise<Product[]> {
     this.assertReachable();
-    return [{productId: SANDBOX_PRODUCT_ID, price: '3,99\u00A0€'}];
+    return [{productId: PREMIUM_PRODUCT_ID, price: '3,99\u00A0€'}];
   }
 
   async purchase(): Promise<PurchaseResult> {

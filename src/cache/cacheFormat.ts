@@ -61,7 +61,7 @@ function restoreQuery({queryKey, data, updatedAt}: z.infer<typeof entrySchema>):
     isInvalidated: true,
     status: 'success',
   };
-  return [{queryKey, queryHash: hashKey(queryKey), state}];
+  return [{queryKey, queryHash: hashKey(queryKey), dehydratedAt: updatedAt, state}];
 }
 
 /** Throws on a corrupt cache, and drops each entry that no longer matches its schema. */

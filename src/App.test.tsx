@@ -1,0 +1,28 @@
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
+import {createMember} from '@tests/support/app/testMembers';
+
+test('opens on Discover for a member with a profile', async () => {
+  renderApp(await createMember());
+
+  expect(await screen.findByRole('tab', {name: 'Discover', selected: true})).toBeOnTheScreen();
+});
+
+test('opens the screen of the push that launched the app', async () => {
+  renderApp(await createMember(), {path: 'my-activities'});
+
+  expect(await screen.findByRole('tab', {name: 'My activities', selected: true})).toBeOnTheScreen();
+});
+
+test('refuses to open Create while offline, with a toast', async () => {
+  const device = createFakeDevice();
+  renderApp(await createMember(), {device});
+  await screen.findByRole('tab', {name: 'Discover'});
+  await act(async () => device.network.setConnected(false));
+
+  await userEvent.press(screen.getAllByRole('button', {name: 'Propose an activity'}).at(-1));
+
+  expect(
+    await screen.findByText('You’re offline. Try again once you’re connected.'),
+  ).toBeOnTheScreen();
+});

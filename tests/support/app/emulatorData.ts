@@ -1,0 +1,43 @@
+import {BACKEND_PORTS, HOST, PROJECT_ID} from '@dev/backend/endpoints';
+import {cleanup} from '@testing-library/react-native';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  type Firestore,
+  getDocFromServer,
+  getFirestore,
+  setDoc,
+  terminate,
+} from 'firebase/firestore';
+
+const ownerFirestore = getFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'));
+// The emulator lets this token bypass the security rules.
+connectFirestoreEmulator(ownerFirestore, HOST, BACKEND_PORTS.firestore, {mockUserToken: 'owner'});
+
+const openClients: Firestore[] = [];
+
+async function closeClient(firestore: Firestore) {
+  await terminate(firestore);
+  await deleteApp(firestore.app);
+}
+
+afterEach(async () => {
+  cleanup();
+  await Promise.all(openClients.splice(0).map(closeClient));
+});
+afterAll(() => closeClient(ownerFirestore));
+
+export function closeAfterTest(firestore: Firestore) {
+  openClients.push(firestore);
+}
+
+/** Merges `data` as the server would, whatever the rules say. */
+export function writeDocument(path: string, data: object) {
+  return setDoc(doc(ownerFirestore, path), data, {merge: true});
+}
+
+export async function readDocument(path: string) {
+  const snapshot = await getDocFromServer(doc(ownerFirestore, path));
+  return snapshot.data();
+}
