@@ -9,5 +9,6 @@ export interface PushMessage {
 
 export interface PushSender {
   registerToken(userId: string, pushToken: PushToken): Promise<void>;
+  /** Takes one page of users: at most 500, the size of an FCM batch. */
   sendToUsers(userIds: string[], message: PushMessage): Promise<void>;
 }

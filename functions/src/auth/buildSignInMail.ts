@@ -1,7 +1,7 @@
+import {LIMITS} from '@sillage/domain/limits';
 import type {Locale} from '@sillage/domain/users/locale';
 
 import type {Mail} from '../adapters/Mailer';
-import {CODE_LIFETIME_MINUTES} from './signInCode';
 
 const TEMPLATES: Record<Locale, (code: string) => {subject: string; paragraphs: string[]}> = {
   fr: (code) => ({
@@ -10,7 +10,7 @@ const TEMPLATES: Record<Locale, (code: string) => {subject: string; paragraphs: 
       'Bonjour,',
       'Voici ton code pour te connecter à Sillage\u00A0:',
       code,
-      `Il est valable ${CODE_LIFETIME_MINUTES}\u00A0minutes et ne sert qu’une fois. Ne le donne à personne.`,
+      `Il est valable ${LIMITS.signInCodeLifetimeMinutes}\u00A0minutes et ne sert qu’une fois. Ne le donne à personne.`,
       'Si tu n’as rien demandé, tu peux ignorer cet e-mail.',
     ],
   }),
@@ -20,7 +20,7 @@ const TEMPLATES: Record<Locale, (code: string) => {subject: string; paragraphs: 
       'Hello,',
       'Here is your code to sign in to Sillage:',
       code,
-      `It lasts ${CODE_LIFETIME_MINUTES} minutes and works once. Don’t share it with anyone.`,
+      `It lasts ${LIMITS.signInCodeLifetimeMinutes} minutes and works once. Don’t share it with anyone.`,
       'If you didn’t ask for it, you can ignore this e-mail.',
     ],
   }),

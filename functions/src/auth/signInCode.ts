@@ -11,9 +11,6 @@ import {getCollection} from '../firestore/references';
 import {findDocument, runTransaction} from '../firestore/transactions';
 import {computeKeyedHash} from './computeKeyedHash';
 
-export const CODE_LIFETIME_MINUTES = 10;
-const MAX_FAILED_ATTEMPTS = 3;
-
 /** `signInCodes/{emailHash}`. A TTL policy deletes it at `expiresAt`. */
 const signInCodeSchema = z.object({
   codeHash: z.string(),
@@ -44,7 +41,7 @@ export async function storeSignInCode(
   await getSignInCodeRef(computeKeyedHash(hashKey, email)).set({
     codeHash: computeCodeHash(hashKey, email, code),
     failedAttemptCount: 0,
-    expiresAt: addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES),
+    expiresAt: addMinutes(clock.getNow(), LIMITS.signInCodeLifetimeMinutes),
   });
 }
 
@@ -63,7 +60,7 @@ export function redeemSignInCode(
     }
     const isMatch = timingSafeEqual(codeHash, Buffer.from(storedCode.codeHash));
     const failedAttemptCount = storedCode.failedAttemptCount + 1;
-    if (isMatch || failedAttemptCount >= MAX_FAILED_ATTEMPTS) {
+    if (isMatch || failedAttemptCount >= LIMITS.signInCodeMaxAttempts) {
       transaction.delete(reference);
     } else {
       transaction.update(reference, {failedAttemptCount});

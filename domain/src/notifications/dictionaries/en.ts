@@ -1,3 +1,4 @@
+import {LIMITS} from '../../limits';
 import type {NotificationDictionary} from './NotificationDictionary';
 
 export const en: NotificationDictionary = {
@@ -9,7 +10,7 @@ export const en: NotificationDictionary = {
     participantLeft: 'A participant left.',
     activityEdited: 'This activity was updated.',
     activityCancelled: 'This activity is cancelled.',
-    minimumNotReached: 'The start is less than 24 hours away, and the minimum is not yet reached.',
+    minimumNotReached: `The start is less than ${LIMITS.minimumNoticeHours} hours away, and the minimum is not yet reached.`,
     activityReminder: 'It starts soon. Check the time and the meeting point.',
     seatRequested: 'Someone asked for a seat in your car.',
     seatConfirmed: 'Your carpool seat is confirmed.',

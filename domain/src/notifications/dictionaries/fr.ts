@@ -1,3 +1,4 @@
+import {LIMITS} from '../../limits';
 import type {NotificationDictionary} from './NotificationDictionary';
 
 export const fr: NotificationDictionary = {
@@ -10,8 +11,7 @@ export const fr: NotificationDictionary = {
     participantLeft: 'Une personne s’est désistée.',
     activityEdited: 'Cette activité a été modifiée.',
     activityCancelled: 'Cette activité est annulée.',
-    minimumNotReached:
-      'Le départ est dans moins de 24\u00A0h et le minimum n’est pas encore atteint.',
+    minimumNotReached: `Le départ est dans moins de ${LIMITS.minimumNoticeHours}\u00A0h et le minimum n’est pas encore atteint.`,
     activityReminder: 'Le départ approche. Vérifie l’heure et le point de rendez-vous.',
     seatRequested: 'Quelqu’un demande une place dans ta voiture.',
     seatConfirmed: 'Ta place de covoiturage est confirmée.',
