@@ -9,6 +9,7 @@ interface Template {
   decision: string;
   reasons: Record<ReportReason, string>;
   appeal: string;
+  userIdLabel: string;
 }
 
 const TEMPLATES: Record<Locale, Template> = {
@@ -25,6 +26,7 @@ const TEMPLATES: Record<Locale, Template> = {
     },
     appeal:
       'Pour contester cette décision ou faire effacer tes données, réponds à cet e-mail. Si tu as un abonnement Premium, pense à le résilier dans l’App Store ou sur Google Play.',
+    userIdLabel: 'Référence du compte\u00A0:',
   },
   en: {
     subject: 'Your Sillage account has been disabled',
@@ -39,15 +41,21 @@ const TEMPLATES: Record<Locale, Template> = {
     },
     appeal:
       'To contest this decision or have your data erased, reply to this e-mail. If you have a Premium subscription, remember to cancel it in the App Store or on Google Play.',
+    userIdLabel: 'Account reference:',
   },
 };
 
 export function buildDisabledAccountMail(
-  email: string,
+  {userId, email}: {userId: string; email: string},
   reason: ReportReason,
   locale: Locale,
 ): Mail {
-  const {subject, greeting, decision, reasons, appeal} = TEMPLATES[locale];
-  const paragraphs = [greeting, `${decision} ${reasons[reason]}.`, appeal];
+  const {subject, greeting, decision, reasons, appeal, userIdLabel} = TEMPLATES[locale];
+  const paragraphs = [
+    greeting,
+    `${decision} ${reasons[reason]}.`,
+    appeal,
+    `${userIdLabel} ${userId}`,
+  ];
   return {to: email, subject, text: paragraphs.join('\n\n')};
 }

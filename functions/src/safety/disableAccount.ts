@@ -43,5 +43,5 @@ export async function disableAccount(
   // The rules check the tombstone only on writes; this ends the ID token's read access.
   await releaseAccount(dependencies, userId);
   const locale = profile.data()?.locale ?? DEFAULT_LOCALE;
-  await dependencies.mailer.sendMail(buildDisabledAccountMail(email, reason, locale));
+  await dependencies.mailer.sendMail(buildDisabledAccountMail({userId, email}, reason, locale));
 }
