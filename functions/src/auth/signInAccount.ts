@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
 import {getAuth} from 'firebase-admin/auth';
-import {getFirestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import {getCollection} from '../firestore/references';
 import {findDocument, runTransaction} from '../firestore/transactions';
+import {eraseRateLimits} from '../runtime/rateLimits';
 import {computeKeyedHash} from './computeKeyedHash';
 import {getSignInCodeRef} from './signInCode';
 
@@ -56,12 +56,7 @@ export async function eraseSignInState(userId: string): Promise<void> {
   if (!account) {
     return;
   }
-  const firestore = getFirestore();
-  await firestore
-    .batch()
-    .delete(account.ref)
-    .delete(getSignInCodeRef(account.id))
-    .delete(firestore.doc(`rateLimits/codesPerAddressHour:${account.id}`))
-    .delete(firestore.doc(`rateLimits/codesPerAddressDay:${account.id}`))
-    .commit();
+  await Promise.all([eraseRateLimits(account.id), getSignInCodeRef(account.id).delete()]);
+  // Deleted last: a rerun after an interruption finds the other documents through it.
+  await account.ref.delete();
 }

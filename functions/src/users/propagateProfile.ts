@@ -1,14 +1,14 @@
 import {isChatWritable} from '@sillage/domain/activities/schedule';
 import type {Participation} from '@sillage/domain/participations/participation';
 import type {User} from '@sillage/domain/users/user';
-import {
-  type DocumentData,
-  getFirestore,
-  type Query,
-  type QueryDocumentSnapshot,
-  type Transaction,
+import type {
+  DocumentData,
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
 } from 'firebase-admin/firestore';
 
+import {queryUserOffers, queryUserSeats} from '../account/userQueries';
 import type {Dependencies} from '../Dependencies';
 import {readPages} from '../firestore/paging';
 import {
@@ -80,14 +80,10 @@ function updateAliases(userId: string, query: Query, aliasField: string): Promis
  * someone would be a way to follow their changes of alias.
  */
 export async function propagateProfile({clock}: Dependencies, userId: string): Promise<void> {
-  const offersQuery = getFirestore()
-    .collectionGroup('carpoolOffers')
-    .where('driverId', '==', userId);
-  const seatsQuery = getFirestore().collectionGroup('seats').where('userId', '==', userId);
   await Promise.all([
     updateParticipations(userId, clock.getNow()),
     updateAliases(userId, queryUserMemberships(userId), 'alias'),
-    updateAliases(userId, offersQuery, 'driverAlias'),
-    updateAliases(userId, seatsQuery, 'alias'),
+    updateAliases(userId, queryUserOffers(userId), 'driverAlias'),
+    updateAliases(userId, queryUserSeats(userId), 'alias'),
   ]);
 }
