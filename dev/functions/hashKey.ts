@@ -1,0 +1,1 @@
+export const DEV_HASH_KEY = 'development-only-hash-key';
