@@ -25,5 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The test renderer has no native view handles, and the sheet warns when it finds none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({findNodeHandle: () => 1}));
+
 // A `findBy` query may wait for a callable and then for a listener.
 configure({asyncUtilTimeout: 15_000});
