@@ -4,7 +4,7 @@ import {View} from 'react-native';
 // The library's own background and handle carry English accessibility labels.
 
 export function SheetBackground(): ReactElement {
-  return <View className="absolute inset-0 rounded-t-[26px] bg-canvas" />;
+  return <View className="absolute inset-0 rounded-t-[26px] border-t border-border bg-canvas" />;
 }
 
 export function SheetHandle(): ReactElement {

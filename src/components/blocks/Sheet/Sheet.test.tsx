@@ -1,0 +1,52 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {renderBlock} from '@tests/support/renderBlock';
+import {useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {Sheet} from './Sheet';
+
+function NoteEditor() {
+  const [isOpen, setIsOpen] = useState(false);
+  const [note, setNote] = useState('');
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Ask to join">
+        <TextField label="Note" value={note} onChangeText={setNote} />
+      </Sheet>
+    </>
+  );
+}
+
+async function openSheet() {
+  await renderBlock(<NoteEditor />);
+  await userEvent.press(screen.getByRole('button', {name: 'Open'}));
+}
+
+test('renders no content while closed', async () => {
+  await renderBlock(<NoteEditor />);
+
+  expect(screen.queryByText('Ask to join')).toBeNull();
+});
+
+test('hides the screen from screen readers while open', async () => {
+  await openSheet();
+
+  expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
+});
+
+test('removes its content after Close', async () => {
+  await openSheet();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  expect(screen.queryByText('Ask to join')).toBeNull();
+});
+
+test('updates a controlled input whose state is outside the sheet', async () => {
+  await openSheet();
+
+  await userEvent.type(screen.getByLabelText('Note'), 'Hello');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Hello');
+});
