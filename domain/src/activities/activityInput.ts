@@ -20,8 +20,12 @@ import {trainingPlanSchema} from './trainingPlan';
 
 /** Reads a distance as people type it: `21,1`, ` 21.1 `, `21,1 km`. */
 function parseDistance(value: number | string): number | string {
-  const match = typeof value === 'string' && /^\s*(\d*[.,]?\d+|\d+[.,])\s*(kms?)?\s*$/i.exec(value);
-  return match && match[1] ? Number(match[1].replace(',', '.')) : value;
+  if (typeof value !== 'string') {
+    return value;
+  }
+  const text = value.trim();
+  const digits = /^(\d+(?:[.,]\d*)?|[.,]\d+)\s*(?:kms?)?$/i.exec(text)?.[1];
+  return digits ? Number(digits.replace(',', '.')) : text;
 }
 
 export const distanceKmSchema = z.preprocess(
