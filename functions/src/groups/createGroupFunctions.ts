@@ -14,7 +14,7 @@ export function createGroupFunctions(factory: FunctionFactory): CloudFunctions {
   return {
     createGroup: factory.createCallable('createGroup', createGroup),
     updateGroup: factory.createCallable('updateGroup', updateGroup),
-    deleteGroup: factory.createCallable('deleteGroup', deleteGroup),
+    deleteGroup: factory.createCallable('deleteGroup', deleteGroup, {timeoutSeconds: 540}),
     requestGroupMembership: factory.createCallable(
       'requestGroupMembership',
       requestGroupMembership,

@@ -56,7 +56,10 @@ function deleteGroupDocument(groupId: string): Promise<void> {
  * Checks no caller. The members go first, so that they post nothing more, and the group goes last,
  * so that its admin can repeat an interrupted deletion.
  */
-export async function eraseGroup({clock}: Pick<Dependencies, 'clock'>, groupId: string): Promise<void> {
+export async function eraseGroup(
+  {clock}: Pick<Dependencies, 'clock'>,
+  groupId: string,
+): Promise<void> {
   let hasMoreMembers = true;
   while (hasMoreMembers) {
     hasMoreMembers = await deleteMemberPage(groupId);
