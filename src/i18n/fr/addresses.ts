@@ -1,3 +1,12 @@
 import type {addresses as english} from '@/i18n/en/addresses';
 
-export const addresses: typeof english = {};
+export const addresses: typeof english = {
+  placeholder: 'Ville, code postal ou adresse',
+  hint: 'Cherche partout en France, gares comprises, ou colle des coordonnées GPS.',
+  approximate: 'Approximatif',
+  offline: 'Il faut une connexion pour chercher un lieu.',
+  empty: {
+    title: 'Aucun lieu trouvé',
+    message: 'Vérifie l’orthographe, ou essaie la commune la plus proche ou son code postal.',
+  },
+};
