@@ -6,7 +6,7 @@ import {groupSchema} from '@sillage/domain/groups/group';
 import {LIMITS} from '@sillage/domain/limits';
 import {setUpBackend} from '@tests/support/backend';
 import {TEST_NOW} from '@tests/support/TestClock';
-import {countBy, difference, uniq} from 'es-toolkit';
+import {countBy, difference, once, uniq} from 'es-toolkit';
 
 import {buildDemoDocuments} from './buildDemoDocuments';
 import type {SeedDocument} from './seedDocument';
@@ -15,8 +15,10 @@ import {TEST_LOGINS} from './testLogins';
 
 setUpBackend();
 
+const getDocuments = once(() => buildDemoDocuments(TEST_NOW));
+
 function listDocuments(pathPattern: RegExp): SeedDocument[] {
-  return buildDemoDocuments(TEST_NOW).filter(({path}) => pathPattern.test(path));
+  return getDocuments().filter(({path}) => pathPattern.test(path));
 }
 
 function listActivities(): Activity[] {
@@ -32,7 +34,7 @@ function hasStatus(status: string): (document: SeedDocument) => boolean {
 }
 
 test('builds the same documents on every run', () => {
-  expect(buildDemoDocuments(TEST_NOW)).toEqual(buildDemoDocuments(TEST_NOW));
+  expect(buildDemoDocuments(TEST_NOW)).toEqual(getDocuments());
 });
 
 test('gives each document a path of its own', () => {

@@ -22,5 +22,3 @@ export const TEST_LOGINS = {
   },
   newcomer: {uid: 'newcomer', email: 'newcomer@example.org', description: 'no profile yet'},
 };
-
-export type TestLoginName = keyof typeof TEST_LOGINS;
