@@ -47,7 +47,11 @@ export async function publishActivity(fields: ActivityFields = {}) {
 }
 
 export function editActivity({organiser, payload}: PublishedActivity, fields: ActivityFields) {
-  const input = parseCallableInput('updateActivity', {...payload, ...fields});
+  const input = parseCallableInput('updateActivity', {
+    ...payload,
+    repeatActivityIds: null,
+    ...fields,
+  });
   return updateActivity(dependencies, organiser, input);
 }
 

@@ -2,7 +2,7 @@ import {dependencies, setUpBackend} from '@tests/support/backend';
 import {addParticipant, publishActivityAs} from '@tests/support/lifecycleFixtures';
 import {storeMember} from '@tests/support/storedFixtures';
 import {TEST_NOW} from '@tests/support/TestClock';
-import {times} from 'es-toolkit/compat';
+import {range} from 'es-toolkit';
 
 import {getActivitiesRef} from '../firestore/references';
 import {cancelActivity} from './cancelActivity';
@@ -82,7 +82,7 @@ describe('free limit', () => {
   test('leaves 3 activities after five concurrent calls', async () => {
     const organiser = await storeMember();
 
-    await Promise.allSettled(times(5, () => publishActivityAs(organiser)));
+    await Promise.allSettled(range(5).map(() => publishActivityAs(organiser)));
 
     expect(await listActivities()).toHaveLength(3);
   });

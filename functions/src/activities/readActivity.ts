@@ -1,5 +1,5 @@
 import type {Activity, ActivityDetails} from '@sillage/domain/activities/activity';
-import type {Transaction} from 'firebase-admin/firestore';
+import type {Precondition, Transaction} from 'firebase-admin/firestore';
 
 import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
@@ -11,6 +11,18 @@ export async function getActivity(transaction: Transaction, activityId: string):
     throw createRefusal('not_found', `activities/${activityId} does not exist`);
   }
   return activity;
+}
+
+/** Takes no lock: write the activity with `precondition`, in `runOptimisticTransaction`. */
+export async function getUnlockedActivity(
+  activityId: string,
+): Promise<{activity: Activity; precondition: Precondition}> {
+  const snapshot = await getActivitiesRef().doc(activityId).get();
+  const activity = snapshot.data();
+  if (!activity) {
+    throw createRefusal('not_found', `activities/${activityId} does not exist`);
+  }
+  return {activity, precondition: {lastUpdateTime: snapshot.updateTime}};
 }
 
 export async function getActivityDetails(
@@ -33,17 +45,25 @@ export async function findOrganiserId(
 }
 
 /** Check this before anything about another member, so that a known uid cannot be probed. */
+export async function assertOrganiser(
+  transaction: Transaction,
+  activityId: string,
+  callerId: string,
+): Promise<void> {
+  const {organiserId} = await getActivityDetails(transaction, activityId);
+  if (organiserId !== callerId) {
+    throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
+  }
+}
+
 export async function getOrganisedActivity(
   transaction: Transaction,
   activityId: string,
   callerId: string,
 ): Promise<Activity> {
-  const [activity, organiserId] = await Promise.all([
+  const [activity] = await Promise.all([
     getActivity(transaction, activityId),
-    findOrganiserId(transaction, activityId),
+    assertOrganiser(transaction, activityId, callerId),
   ]);
-  if (organiserId !== callerId) {
-    throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
-  }
   return activity;
 }

@@ -87,6 +87,15 @@ test.each([
   },
 );
 
+test('counts each of 10 concurrent acceptances without maxParticipants', async () => {
+  const activity = await publishActivity();
+  const requesters = await Promise.all(range(10).map(() => addRequester(activity)));
+
+  await Promise.all(requesters.map((requester) => acceptRequest(activity, requester)));
+
+  expect(await loadActivity(activity)).toMatchObject({acceptedCount: 11});
+});
+
 test('rejects a second acceptance with request_not_pending', async () => {
   const activity = await publishActivity();
   const participant = await addParticipant(activity);

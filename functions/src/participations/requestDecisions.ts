@@ -2,7 +2,7 @@ import type {Activity} from '@sillage/domain/activities/activity';
 import {getCapacityStatus} from '@sillage/domain/activities/capacity';
 import {getAdmissionRefusal} from '@sillage/domain/participations/participationRules';
 import type {User} from '@sillage/domain/users/user';
-import type {Transaction} from 'firebase-admin/firestore';
+import type {Precondition, Transaction} from 'firebase-admin/firestore';
 
 import {getActivitiesRef, getParticipationsRef, getUsersRef} from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
@@ -37,13 +37,18 @@ export function applyAcceptances(
   {id: activityId, title, acceptedCount: previousCount, maxParticipants}: Activity,
   requesters: User[],
   now: Date,
+  precondition: Precondition = {exists: true},
 ): void {
   const acceptedCount = previousCount + requesters.length;
-  transaction.update(getActivitiesRef().doc(activityId), {
-    acceptedCount,
-    status: getCapacityStatus({acceptedCount, maxParticipants}),
-    updatedAt: now,
-  });
+  transaction.update(
+    getActivitiesRef().doc(activityId),
+    {
+      acceptedCount,
+      status: getCapacityStatus({acceptedCount, maxParticipants}),
+      updatedAt: now,
+    },
+    precondition,
+  );
   for (const requester of requesters) {
     transaction.update(
       getParticipationsRef(activityId).doc(requester.id),
