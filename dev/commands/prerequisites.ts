@@ -10,7 +10,8 @@ import {CommandError} from './CommandError';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable(name: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find((file) => existsSync(file));
@@ -27,7 +28,7 @@ export function getChromiumPath(): string {
     process.env.CHROMIUM_PATH ?? CHROMIUM_NAMES.map(findExecutable).find(Boolean);
   if (!chromiumPath || !existsSync(chromiumPath)) {
     throw new CommandError(
-      `Chromium was not found at ${chromiumPath ?? 'PATH'}. Install it, or set CHROMIUM_PATH to its executable.`,
+      `Chromium was not found in ${chromiumPath ?? 'PATH'}. Install it, or set CHROMIUM_PATH to its executable.`,
     );
   }
   return chromiumPath;
