@@ -1,4 +1,4 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {type CountryCode, parsePhoneNumberFromString} from 'libphonenumber-js';
 import {z} from 'zod';
 
 import {LIMITS} from '../limits';
@@ -13,9 +13,21 @@ import {
   longitudeSchema,
 } from '../validation/fieldSchemas';
 
+/** Overseas departments write ten digits like the mainland, but have their own country codes. */
+const OVERSEAS_PREFIXES: [RegExp, CountryCode][] = [
+  [/^0(26[23]|69[23])/, 'RE'],
+  // 06 39 98 is a mainland range.
+  [/^0(269|639(?!98))/, 'YT'],
+  [/^0(590|69[01])/, 'GP'],
+  [/^0(594|694)/, 'GF'],
+  [/^0(596|69[67])/, 'MQ'],
+];
+
 /** Outputs E.164. A number without a country code is French. */
 const phoneSchema = z.string().transform((text, context) => {
-  const phoneNumber = parsePhoneNumberFromString(text, 'FR');
+  const compactText = text.replace(/[\s.-]/g, '');
+  const overseas = OVERSEAS_PREFIXES.find(([prefix]) => prefix.test(compactText));
+  const phoneNumber = parsePhoneNumberFromString(compactText, overseas?.[1] ?? 'FR');
   if (!phoneNumber?.isValid()) {
     context.addIssue('phone_invalid');
     return z.NEVER;
