@@ -8,6 +8,15 @@ export function toLngLat({lat, lon}: Point): [number, number] {
   return [lon, lat];
 }
 
+export function toLngLatBounds({
+  west,
+  south,
+  east,
+  north,
+}: Bounds): [number, number, number, number] {
+  return [west, south, east, north];
+}
+
 function getDegreeSpan(centre: Point, distanceKm: number): Point {
   const lat = distanceKm / KM_PER_LATITUDE_DEGREE;
   return {lat, lon: lat / Math.cos(toRadians(centre.lat))};

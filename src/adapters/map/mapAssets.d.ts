@@ -1,0 +1,4 @@
+declare module '@assets/map/*' {
+  const assetId: number;
+  export default assetId;
+}
