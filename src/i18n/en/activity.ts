@@ -1,1 +1,1 @@
-export const activity = {};
+export const activity = {meeting: {directionsFailed: 'No maps app could be opened.'}};
