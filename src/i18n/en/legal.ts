@@ -1,1 +1,3 @@
-export const legal = {};
+export const legal = {
+  titles: {Terms: 'Terms', DataStatement: 'Data statement', Credits: 'Data credits'},
+};

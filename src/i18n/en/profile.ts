@@ -1,1 +1,46 @@
-export const profile = {};
+export const profile = {
+  edit: 'Edit profile',
+  saved: 'Profile saved.',
+  memberSince: 'Member since {{year}}',
+  setup: {
+    title: 'Set up your profile',
+    introduction: 'An alias and a level are all you need. You can change everything later.',
+  },
+  form: {
+    alias: 'Alias',
+    aliasHint: 'Shown when you ask to join. When you organise, only the people you accept see it.',
+    level: 'Level',
+    levelRequired: 'Choose your level.',
+    levelHints: {
+      beginner: 'You’re starting out, or getting back into it.',
+      intermediate: 'You go out most weeks, at a comfortable pace.',
+      advanced: 'You train regularly and like long outings.',
+      expert: 'You race, or take on demanding routes.',
+    },
+    sports: 'Sports',
+    otherSport: {
+      title: 'Another sport',
+      label: 'Name of the sport',
+      placeholder: 'Snowshoeing, gravel…',
+      add: 'Add',
+    },
+    home: 'Home area',
+    homePlaceholder: 'Search a town or address',
+    homeHint: 'Only you see it. Discover starts here when your location is off.',
+    removeHome: 'Remove my home area',
+    phone: 'Phone (optional)',
+    contactEmail: 'Contact e-mail (optional)',
+    contactEmailHint: 'Your sign-in address is never shown to anyone.',
+  },
+  contact: {
+    title: 'Contact details',
+    audience: 'Only an activity’s organiser and accepted members see these, once you’re in.',
+    add: 'Add a phone or e-mail',
+  },
+  premium: {
+    offer: 'Unlimited activities, and groups of your own',
+    active: 'Active until {{date}}',
+    grace: 'Payment problem: check your store account',
+    expired: 'Ended on {{date}}',
+  },
+};

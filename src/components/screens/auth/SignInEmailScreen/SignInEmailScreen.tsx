@@ -1,3 +1,78 @@
-export function SignInEmailScreen(): null {
-  return null;
+import {zodResolver} from '@hookform/resolvers/zod';
+import {signInCodeRequestSchema} from '@sillage/domain/auth/signInInput';
+import {LIMITS} from '@sillage/domain/limits';
+import type {ReactElement} from 'react';
+import {Controller, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
+import {Text} from '@/components/blocks/Text/Text';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {useDependencies} from '@/hooks/useDependencies';
+import {useFormatter} from '@/hooks/useFormatter';
+import {useLocale} from '@/hooks/useLocale';
+import type {ScreenProps} from '@/routes/routeParams';
+import {CallStatus} from '../components/CallStatus';
+import {useSignInCall} from '../hooks/useSignInCall';
+
+const formSchema = signInCodeRequestSchema.pick({email: true});
+
+export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): ReactElement {
+  const {t} = useTranslation();
+  const {authService} = useDependencies();
+  const {formatFieldError} = useFormatter();
+  const locale = useLocale();
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {email: ''},
+  });
+  const request = useSignInCall(
+    (email: string) => authService.requestCode(email, locale),
+    (email) => navigation.navigate('SignInCode', {email}),
+  );
+
+  function submitForm(): void {
+    void handleSubmit(({email}) => request.run(email))();
+  }
+
+  return (
+    <FormScreen
+      className="gap-6 px-6"
+      footer={
+        <Button label={t('auth.email.send')} isBusy={request.isPending} onPress={submitForm} />
+      }
+    >
+      <View className="gap-3">
+        <Text role="heading" variant="title">
+          {t('auth.email.title')}
+        </Text>
+        <Text color="muted">{t('auth.email.introduction', LIMITS)}</Text>
+      </View>
+      <Controller
+        control={control}
+        name="email"
+        render={({field, fieldState}) => (
+          <TextField
+            ref={field.ref}
+            label={t('auth.email.label')}
+            hint={t('auth.email.hint')}
+            placeholder={t('auth.email.placeholder')}
+            error={formatFieldError(fieldState.error)}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={submitForm}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            inputMode="email"
+            returnKeyType="send"
+            submitBehavior="submit"
+          />
+        )}
+      />
+      <CallStatus call={request} onRetry={submitForm} />
+    </FormScreen>
+  );
 }
