@@ -25,6 +25,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   consoleMonitor: async ({}, provide) => {
     const monitor = new ConsoleMonitor();
     await provide(monitor);
