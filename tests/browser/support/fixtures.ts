@@ -4,6 +4,7 @@ import type {TFunction} from 'i18next';
 
 import {createI18n} from '@/i18n/createI18n';
 
+import {overrideOnlineState} from './connection';
 import {ConsoleMonitor} from './ConsoleMonitor';
 import {createSessionState} from './createSessionState';
 
@@ -42,6 +43,7 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       consoleMonitor.watchContext(context);
+      await overrideOnlineState(context);
       const page = await context.newPage();
       await page.goto(`/${path}`);
       return page;
