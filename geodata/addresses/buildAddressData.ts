@@ -11,6 +11,7 @@ import {
   readGeoLitePoints,
   readGeoNamesEntries,
   readGeoNamesPoints,
+  readGroupCodes,
   readOfficialCommunes,
   readOfficialDepartments,
   readStations,
@@ -34,13 +35,15 @@ async function buildAddressData(): Promise<void> {
   const officialCommunes = readOfficialCommunes();
   const geoNamesEntries = readGeoNamesEntries();
   const geoNamesPoints = readGeoNamesPoints();
-  const pointsByName = groupIntoMap([...geoNamesPoints, ...readGeoLitePoints()], ({name}) =>
+  const geoLitePoints = readGeoLitePoints();
+  const stations = await readStations();
+  const pointsByName = groupIntoMap([...geoNamesPoints, ...geoLitePoints, ...stations], ({name}) =>
     getNameKey(name),
   );
+  const sources = {officialCommunes, geoNamesEntries, geoNamesPoints, geoLitePoints, pointsByName};
   const communes = locateCommunes(
     officialCommunes.filter(({type}) => type === 'commune-actuelle'),
-    geoNamesEntries,
-    pointsByName,
+    {...sources, groupCodes: readGroupCodes()},
   );
 
   writeRows(
@@ -48,11 +51,8 @@ async function buildAddressData(): Promise<void> {
     readOfficialDepartments().map(({code, nom, region}): DepartmentRow => [code, nom, region]),
   );
   writeRows('communes.json', communes.map(toCommuneRow));
-  writeRows(
-    'areas.json',
-    buildAreaRows({communes, officialCommunes, geoNamesEntries, geoNamesPoints, pointsByName}),
-  );
-  writeRows('stations.json', buildStationRows(await readStations(), communes));
+  writeRows('areas.json', buildAreaRows({...sources, communes}));
+  writeRows('stations.json', buildStationRows(stations, communes));
 }
 
 void buildAddressData();

@@ -1,19 +1,27 @@
 import type {AreaRow} from '@functions/addresses/data/rows';
-import {uniqBy} from 'es-toolkit';
+import {findNearestCentre} from '@functions/addresses/findNearestCentre';
+import {isDistinctive, isStopWord} from '@functions/addresses/search/vocabulary';
+import {splitWords} from '@sillage/domain/addresses/splitWords';
+import {getDistanceKm} from '@sillage/domain/geo/point';
+import {deburr, uniqBy, upperFirst} from 'es-toolkit';
 
 import type {LocatedCommune, PointsByName} from './locateCommunes';
-import {findNearest, getNameKey, toCoordinates} from './points';
+import {createNearbyLister, findNearest, getNameKey, groupIntoMap, toCoordinates} from './points';
 import type {GeoNamesEntry, NamedPoint, OfficialCommune} from './sources';
 
 const MAX_FORMER_COMMUNE_DISTANCE_KM = 20;
-const MAX_NEIGHBOURHOOD_DISTANCE_KM = 3;
-const DEFAULT_POPULATION = 300;
+const MAX_VILLAGE_DISTANCE_KM = 8;
+/** A point this close to a centre is another spelling of it, such as "Parigi". */
+const MAX_ALIAS_DISTANCE_KM = 0.3;
+const MIN_NAMESAKE_DISTANCE_KM = 30;
+const FORMER_COMMUNE_POPULATION = 300;
 
 interface AreaSources {
   communes: LocatedCommune[];
   officialCommunes: OfficialCommune[];
   geoNamesEntries: GeoNamesEntry[];
   geoNamesPoints: NamedPoint[];
+  geoLitePoints: NamedPoint[];
   pointsByName: PointsByName;
 }
 
@@ -34,7 +42,7 @@ function buildArrondissementRows({officialCommunes, geoNamesPoints}: AreaSources
 
 function createAreaRow(point: NamedPoint, commune: LocatedCommune, population: number): AreaRow {
   const name = point.name.replace(`${commune.nom} `, '');
-  return [name, commune.code, [], population || DEFAULT_POPULATION, ...toCoordinates(point), false];
+  return [name, commune.code, [], population, ...toCoordinates(point), false];
 }
 
 /** GeoNames entries and former communes, whose source names their current commune. */
@@ -52,31 +60,74 @@ function buildCodedRows(sources: AreaSources): AreaRow[] {
     const commune = communesByCode.get(chefLieu);
     const namesakes = sources.pointsByName.get(getNameKey(nom)) ?? [];
     const point = commune && findNearest(namesakes, commune, MAX_FORMER_COMMUNE_DISTANCE_KM);
-    return point ? [createAreaRow({...point, name: nom}, commune, DEFAULT_POPULATION)] : [];
+    return point ? [createAreaRow({...point, name: nom}, commune, FORMER_COMMUNE_POPULATION)] : [];
   });
   return [...geoNamesRows, ...formerCommuneRows];
 }
 
-/** Points that only the later GeoNames extract has take the commune of the nearest known point. */
-function buildUncodedRows({communes, geoNamesEntries, geoNamesPoints}: AreaSources): AreaRow[] {
-  const communesByCode = new Map(communes.map((commune) => [commune.code, commune]));
-  const knownNameKeys = new Set(
-    [...communes.map(({nom}) => nom), ...geoNamesEntries.map(({name}) => name)].map(getNameKey),
+/** GeoLite capitalises only after a space: "Bourg D'arud", "Saint-sauves". */
+function restoreCapitals(name: string): string {
+  return name.replace(/\p{L}+/gu, (word, offset: number) =>
+    offset > 0 && isStopWord(deburr(word).toLowerCase()) ? word.toLowerCase() : upperFirst(word),
   );
-  return geoNamesPoints
-    .filter(({name}) => !knownNameKeys.has(getNameKey(name)))
-    .flatMap((point) => {
-      const nearest = findNearest(geoNamesEntries, point, MAX_NEIGHBOURHOOD_DISTANCE_KM);
-      const commune = nearest && communesByCode.get(nearest.inseeCode);
-      return commune ? [createAreaRow(point, commune, DEFAULT_POPULATION)] : [];
-    });
+}
+
+/** Sources without INSEE codes: their points take the commune of the nearest centre. */
+function buildUncodedRows(sources: AreaSources, codedRows: AreaRow[]): AreaRow[] {
+  const communesByCode = new Map(sources.communes.map((commune) => [commune.code, commune]));
+  const centres = [
+    ...sources.communes.map((commune) => ({...commune, name: commune.nom})),
+    ...codedRows.map(([name, code, , population, lat, lon]) => ({
+      name,
+      code,
+      population,
+      lat,
+      lon,
+    })),
+  ].map(({name, code, population = 0, lat, lon}) => {
+    return {nameKey: getNameKey(name), code, population, lat, lon};
+  });
+
+  const listNearbyCentres = createNearbyLister(centres, MAX_VILLAGE_DISTANCE_KM);
+
+  return [...sources.geoNamesPoints, ...sources.geoLitePoints].flatMap((point) => {
+    const pointKey = getNameKey(point.name);
+    const nearbyCentres = listNearbyCentres(point);
+    const isKnownName = nearbyCentres.some(
+      (centre) =>
+        ` ${centre.nameKey} `.includes(` ${pointKey} `) ||
+        getDistanceKm(centre, point) < MAX_ALIAS_DISTANCE_KM,
+    );
+    const centre = isKnownName ? undefined : findNearestCentre(nearbyCentres, point);
+    const commune = centre && communesByCode.get(centre.code);
+    const name = restoreCapitals(point.name);
+    return commune ? [createAreaRow({...point, name}, commune, 0)] : [];
+  });
+}
+
+/** "Gare" or "Cité" alone names nothing, and a name with a number is an arrondissement. */
+function isSearchableName(name: string): boolean {
+  return splitWords(name).some(isDistinctive) && !/\d/.test(name);
 }
 
 export function buildAreaRows(sources: AreaSources): AreaRow[] {
-  const communeKeys = new Set(sources.communes.map(({code, nom}) => code + getNameKey(nom)));
-  const getRowKey = ([name, inseeCode]: AreaRow) => inseeCode + getNameKey(name);
-  const namedRows = [...buildCodedRows(sources), ...buildUncodedRows(sources)].filter(
-    (row) => !/\d/.test(row[0]) && !communeKeys.has(getRowKey(row)),
+  const communesByName = groupIntoMap(sources.communes, ({nom}) => getNameKey(nom));
+  const arrondissementRows = buildArrondissementRows(sources);
+  const cityCodes = new Set(arrondissementRows.map(([, inseeCode]) => inseeCode));
+
+  // The sources misplace some communes. A commune's name is kept as an area only where the source
+  // is precise (a population, or within a divided city) and that commune is far away.
+  function isMisplacedCommune([name, inseeCode, , population, lat, lon]: AreaRow): boolean {
+    const namesakes = communesByName.get(getNameKey(name)) ?? [];
+    const maxDistanceKm =
+      population > 0 || cityCodes.has(inseeCode) ? MIN_NAMESAKE_DISTANCE_KM : Infinity;
+    return findNearest(namesakes, {lat, lon}, maxDistanceKm) !== undefined;
+  }
+
+  const codedRows = buildCodedRows(sources).filter((row) => !isMisplacedCommune(row));
+  const uncodedRows = buildUncodedRows(sources, [...arrondissementRows, ...codedRows]).filter(
+    (row) => !isMisplacedCommune(row),
   );
-  return [...buildArrondissementRows(sources), ...uniqBy(namedRows, getRowKey)];
+  const namedRows = [...codedRows, ...uncodedRows].filter(([name]) => isSearchableName(name));
+  return [...arrondissementRows, ...uniqBy(namedRows, ([name, code]) => code + getNameKey(name))];
 }

@@ -1,9 +1,8 @@
 import type {StationRow} from '@functions/addresses/data/rows';
-import {getDistanceKm} from '@sillage/domain/geo/point';
 import {maxBy, uniqBy} from 'es-toolkit';
 
 import type {LocatedCommune} from './locateCommunes';
-import {findNearest, getNameKey, toCoordinates} from './points';
+import {createNearbyLister, findNearest, getNameKey, toCoordinates} from './points';
 import type {NamedPoint} from './sources';
 
 const MAX_COMMUNE_DISTANCE_KM = 8;
@@ -23,11 +22,8 @@ function formatStationName(sourceName: string): string {
 /** The nearby commune that the station is named after, else the nearest one. */
 function findStationCommune(
   station: NamedPoint,
-  communes: LocatedCommune[],
+  nearbyCommunes: LocatedCommune[],
 ): LocatedCommune | undefined {
-  const nearbyCommunes = communes.filter(
-    (commune) => getDistanceKm(station, commune) <= MAX_COMMUNE_DISTANCE_KM,
-  );
   const eponymousCommunes = nearbyCommunes.filter(({nom}) =>
     `${getNameKey(station.name)} `.startsWith(`${getNameKey(nom)} `),
   );
@@ -38,9 +34,12 @@ function findStationCommune(
 }
 
 export function buildStationRows(stations: NamedPoint[], communes: LocatedCommune[]): StationRow[] {
-  const locatedCommunes = communes.filter(({isEstimated}) => !isEstimated);
+  const listNearbyCommunes = createNearbyLister(
+    communes.filter(({isEstimated}) => !isEstimated),
+    MAX_COMMUNE_DISTANCE_KM,
+  );
   const rows = stations.flatMap((station): StationRow[] => {
-    const commune = findStationCommune(station, locatedCommunes);
+    const commune = findStationCommune(station, listNearbyCommunes(station));
     const name = formatStationName(station.name);
     return commune ? [[name, commune.code, ...toCoordinates(station)]] : [];
   });

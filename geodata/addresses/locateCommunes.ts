@@ -4,13 +4,27 @@ import {compact, maxBy} from 'es-toolkit';
 import {findNearest, getMedianPoint, getNameKey, groupIntoMap} from './points';
 import type {GeoNamesEntry, NamedPoint, OfficialCommune} from './sources';
 
-/** How far a point matched by name may be from the other communes of its postcode. */
-const MAX_POSTCODE_DISTANCE_KM = 22;
-const MAX_DEPARTMENT_DISTANCE_KM = 80;
+/** How far a point matched by name may be from the centre of the commune's neighbours. */
+const MAX_DISTANCES_KM = {postcode: 22, group: 35, department: 100};
+/** Guyane's communes are far apart, and have no namesakes within it. */
+const GUYANE = {code: '973', maxDistanceKm: 300};
+
+/** Communes that the sources know only by their main town. */
+const MAIN_TOWNS: Partial<Record<string, string>> = {"L'Île-d'Yeu": 'Port-Joinville'};
 
 export type LocatedCommune = OfficialCommune & Point & {isEstimated: boolean};
 
 export type PointsByName = Map<string, NamedPoint[]>;
+
+interface LocationSources {
+  geoNamesEntries: GeoNamesEntry[];
+  pointsByName: PointsByName;
+  groupCodes: Map<string, string>;
+}
+
+interface Centre extends Point {
+  maxDistanceKm: number;
+}
 
 function findGeoNamesPoint(
   commune: OfficialCommune,
@@ -25,54 +39,68 @@ function findGeoNamesPoint(
   );
 }
 
-/** Gives the centre of the located communes that share a key with a commune. */
+/** The centre of a commune's located neighbours: in its postcode, else group, else department. */
 function createCentreFinder(
   communes: OfficialCommune[],
   pointsByCode: Map<string, Point | undefined>,
-  getKey: (commune: OfficialCommune) => string,
-): (commune: OfficialCommune) => Point | undefined {
-  const centres = new Map<string, Point>();
-  for (const [key, group] of groupIntoMap(communes, getKey)) {
-    const points = compact(group.map(({code}) => pointsByCode.get(code)));
-    if (points.length > 0) {
-      centres.set(key, getMedianPoint(points));
+  groupCodes: Map<string, string>,
+): (commune: OfficialCommune) => Centre {
+  const listScopes = ({code, codesPostaux, departement}: OfficialCommune) => [
+    {key: `postcode ${codesPostaux?.[0] ?? code}`, maxDistanceKm: MAX_DISTANCES_KM.postcode},
+    {key: `group ${groupCodes.get(code) ?? code}`, maxDistanceKm: MAX_DISTANCES_KM.group},
+    {key: `department ${departement}`, maxDistanceKm: MAX_DISTANCES_KM.department},
+  ];
+  const scopedPoints = communes.flatMap((commune) => {
+    const point = pointsByCode.get(commune.code);
+    return point ? listScopes(commune).map(({key}) => ({...point, key})) : [];
+  });
+  const pointsByScope = groupIntoMap(scopedPoints, ({key}) => key);
+
+  return (commune) => {
+    for (const {key, maxDistanceKm} of listScopes(commune)) {
+      const points = pointsByScope.get(key);
+      if (points) {
+        const isGuyane = commune.departement === GUYANE.code;
+        return {
+          ...getMedianPoint(points),
+          maxDistanceKm: isGuyane ? GUYANE.maxDistanceKm : maxDistanceKm,
+        };
+      }
     }
-  }
-  return (commune) => centres.get(getKey(commune));
+    throw new Error(`No located commune in the department of ${commune.code} (${commune.nom})`);
+  };
 }
 
-function getPostcode(commune: OfficialCommune): string {
-  return commune.codesPostaux?.[0] ?? commune.code;
+/** The name, then its shorter forms: sources know "Prévessin-Moëns" as "Prévessin". */
+function listNameKeys(name: string): string[] {
+  const words = getNameKey(name).split(' ');
+  const shortKeys = words.map((_, index) => words.slice(0, words.length - index).join(' '));
+  return [...shortKeys, getNameKey(MAIN_TOWNS[name] ?? name)];
 }
 
-/** Locates each commune by INSEE code, else by name near its postcode, else by postcode alone. */
+/** Locates each commune by INSEE code, else by name among its neighbours, else at their centre. */
 export function locateCommunes(
   communes: OfficialCommune[],
-  geoNamesEntries: GeoNamesEntry[],
-  pointsByName: PointsByName,
+  {geoNamesEntries, pointsByName, groupCodes}: LocationSources,
 ): LocatedCommune[] {
   const entriesByCode = groupIntoMap(geoNamesEntries, ({inseeCode}) => inseeCode);
   const pointsByCode = new Map(
     communes.map((commune) => [commune.code, findGeoNamesPoint(commune, entriesByCode)]),
   );
 
-  const findDepartmentCentre = createCentreFinder(communes, pointsByCode, (c) => c.departement);
-  const findInitialCentre = createCentreFinder(communes, pointsByCode, getPostcode);
+  const findInitialCentre = createCentreFinder(communes, pointsByCode, groupCodes);
   for (const commune of communes.filter(({code}) => !pointsByCode.get(code))) {
-    const postcodeCentre = findInitialCentre(commune);
-    const origin = postcodeCentre ?? findDepartmentCentre(commune);
-    const maxDistanceKm = postcodeCentre ? MAX_POSTCODE_DISTANCE_KM : MAX_DEPARTMENT_DISTANCE_KM;
-    const namesakes = pointsByName.get(getNameKey(commune.nom)) ?? [];
-    pointsByCode.set(commune.code, origin && findNearest(namesakes, origin, maxDistanceKm));
+    const centre = findInitialCentre(commune);
+    const namesakes = listNameKeys(commune.nom).map((nameKey) =>
+      findNearest(pointsByName.get(nameKey) ?? [], centre, centre.maxDistanceKm),
+    );
+    pointsByCode.set(commune.code, compact(namesakes)[0]);
   }
 
-  const findPostcodeCentre = createCentreFinder(communes, pointsByCode, getPostcode);
+  const findCentre = createCentreFinder(communes, pointsByCode, groupCodes);
   return communes.map((commune) => {
     const ownPoint = pointsByCode.get(commune.code);
-    const point = ownPoint ?? findPostcodeCentre(commune) ?? findDepartmentCentre(commune);
-    if (!point) {
-      throw new Error(`No point for commune ${commune.code} (${commune.nom})`);
-    }
-    return {...commune, lat: point.lat, lon: point.lon, isEstimated: !ownPoint};
+    const {lat, lon} = ownPoint ?? findCentre(commune);
+    return {...commune, lat, lon, isEstimated: !ownPoint};
   });
 }

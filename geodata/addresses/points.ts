@@ -1,5 +1,5 @@
 import {splitWords} from '@sillage/domain/addresses/splitWords';
-import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
+import {getDistanceKm, KM_PER_LATITUDE_DEGREE, type Point} from '@sillage/domain/geo/point';
 import {groupBy, median, minBy, round} from 'es-toolkit';
 
 /** Equal for two spellings of a name. Sources disagree on the leading article. */
@@ -11,6 +11,26 @@ export function getNameKey(name: string): string {
 
 export function getMedianPoint(points: Point[]): Point {
   return {lat: median(points.map(({lat}) => lat)), lon: median(points.map(({lon}) => lon))};
+}
+
+/** Indexes `candidates` by grid cell, and lists those within `maxDistanceKm` of an origin. */
+export function createNearbyLister<Candidate extends Point>(
+  candidates: Candidate[],
+  maxDistanceKm: number,
+): (origin: Point) => Candidate[] {
+  // In France, a degree of longitude is never shorter than half a degree of latitude.
+  const cellDegrees = (2 * maxDistanceKm) / KM_PER_LATITUDE_DEGREE;
+  const getCellKey = ({lat, lon}: Point, rowOffset = 0, columnOffset = 0) =>
+    `${Math.floor(lat / cellDegrees) + rowOffset} ${Math.floor(lon / cellDegrees) + columnOffset}`;
+  const cells = groupIntoMap(candidates, (candidate) => getCellKey(candidate));
+  const offsets = [-1, 0, 1];
+
+  return (origin) =>
+    offsets
+      .flatMap((row) =>
+        offsets.flatMap((column) => cells.get(getCellKey(origin, row, column)) ?? []),
+      )
+      .filter((candidate) => getDistanceKm(origin, candidate) <= maxDistanceKm);
 }
 
 export function findNearest<Candidate extends Point>(

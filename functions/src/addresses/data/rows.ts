@@ -13,7 +13,10 @@ export type CommuneRow = [
   isEstimated: boolean,
 ];
 
-/** An arrondissement, a neighbourhood, a village or a commune that merged into another. */
+/**
+ * An arrondissement, a neighbourhood, a village or a commune that merged into another.
+ * `population` is 0 when the source gives only a name and a point: `inseeCode` is then inferred.
+ */
 export type AreaRow = [
   name: string,
   inseeCode: string,

@@ -1,24 +1,52 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
 import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
-import {orderBy, sortBy, uniq, uniqBy} from 'es-toolkit';
+import {difference, isSubset, orderBy, sortBy, uniq, uniqBy} from 'es-toolkit';
 
 import type {CommuneRecord} from '../data/loadCommunes';
 import type {Locality} from '../data/loadLocalities';
 import {getNearnessScore, type LocalityCandidate, LocalitySearch} from './LocalitySearch';
-import {parseQuery, type Query} from './parseQuery';
+import {parseQuery, type Query, type QueryWord} from './parseQuery';
 import {toLocalityResult, toStreetResult} from './results';
 import {type StreetCandidate, StreetSearch} from './StreetSearch';
+import {isStopWord} from './vocabulary';
 
 const MAX_RESULT_COUNT = 8;
 /** A result further than this below the best one is noise. */
-const MAX_SCORE_GAP = 1.8;
+const MAX_SCORE_GAP = 2;
+const MAX_PARTIAL_SCORE_GAP = 0.8;
 
 const NAMED_COMMUNE_COUNT = 3;
 const NEARBY_COMMUNE_COUNT = 4;
-const NEARBY_LATITUDE_DEGREES = 0.1;
+const NEARBY_RADIUS_DEGREES = 0.1;
 const LARGEST_COMMUNE_COUNT = 3;
 /** Stands for the commune's score when the query names a street alone. */
-const UNNAMED_COMMUNE_SCORE = 1.2;
+const UNNAMED_COMMUNE_SCORE = 1.9;
+
+function isFullyExplained({unexplainedWords}: LocalityCandidate): boolean {
+  return unexplainedWords.length === 0;
+}
+
+/** A partial match becomes a result labelled with the whole query, so only close rivals stay. */
+function selectLocalities(candidates: LocalityCandidate[]): LocalityCandidate[] {
+  const [best] = candidates;
+  return candidates.filter(
+    (candidate) =>
+      isFullyExplained(candidate) ||
+      (best && !isFullyExplained(best) && candidate.score >= best.score - MAX_PARTIAL_SCORE_GAP),
+  );
+}
+
+/**
+ * The words that a street must account for if its commune is not named: the start of the street's
+ * name, and any commune. "rue de la Gare Domont" is in Domont, whatever streets Paris has.
+ */
+function listRequiredWords(query: Query, localities: LocalityCandidate[]): QueryWord[] {
+  const streetWords = query.words.filter((word) => word.startsStreetName).slice(-1);
+  const communeWords = localities
+    .filter(({match, isInCommunePosition}) => match.isExact && isInCommunePosition)
+    .flatMap(({match}) => match.matchedWords);
+  return [...streetWords, ...communeWords].filter(({text}) => !isStopWord(text));
+}
 
 /** Resolves a typed address to localities, then to streets within the likely communes. */
 export class AddressSearch {
@@ -36,25 +64,25 @@ export class AddressSearch {
 
   search(text: string, referencePoint: Point | undefined): AddressResult[] {
     const query = parseQuery(text);
-    const localities = this.localitySearch.findCandidates(query, referencePoint);
-    const namedLocalities = localities.filter(
-      ({isInStreetName, locality}) =>
-        !isInStreetName || locality.postcodes.includes(query.postcode ?? ''),
-    );
-    const [bestLocality] = namedLocalities;
-    const isLocalityQuery = bestLocality?.unexplainedWords.length === 0;
-
-    const candidates = isLocalityQuery
-      ? namedLocalities.filter(({unexplainedWords}) => unexplainedWords.length === 0)
+    const allLocalities = this.localitySearch.findCandidates(query, referencePoint);
+    const localities = selectLocalities(allLocalities);
+    const [bestLocality] = localities;
+    const isLocalityName =
+      bestLocality?.match.isExact &&
+      isFullyExplained(bestLocality) &&
+      bestLocality.locality.kind !== 'area';
+    const streets = isLocalityName
+      ? []
       : [
-          ...namedLocalities,
-          ...this.findStreetsInNamedCommunes(query, namedLocalities),
-          ...this.findStreetsInOtherCommunes(query, bestLocality, referencePoint),
-        ].sort((first, second) => second.score - first.score);
+          ...this.findStreetsInNamedCommunes(query, localities),
+          ...this.findStreetsInOtherCommunes(query, allLocalities, referencePoint),
+        ];
 
+    const candidates = [...localities, ...streets].sort(
+      (first, second) => second.score - first.score,
+    );
     const minScore = (candidates[0]?.score ?? 0) - MAX_SCORE_GAP;
     const results = candidates
-      .slice(0, MAX_RESULT_COUNT * 2)
       .filter(({score}) => score >= minScore)
       .map((candidate) =>
         'street' in candidate
@@ -71,8 +99,8 @@ export class AddressSearch {
     return uniqBy(localities, ({locality}) => locality.commune)
       .slice(0, NAMED_COMMUNE_COUNT)
       .filter(({locality}) => locality.commune.hasStreets)
-      .flatMap(({locality, match, score}) => {
-        const words = query.words.filter((word) => !match.matchedWords.includes(word));
+      .flatMap(({locality, match, score, isInStreetName}) => {
+        const words = isInStreetName ? query.words : difference(query.words, match.matchedWords);
         return this.streetSearch
           .findCandidates(locality.commune, words, query)
           .map((street) => ({...street, score: street.score + score}));
@@ -82,14 +110,13 @@ export class AddressSearch {
   /** For a street without its commune: looks around the member, then in the largest cities. */
   private findStreetsInOtherCommunes(
     query: Query,
-    bestLocality: LocalityCandidate | undefined,
+    localities: LocalityCandidate[],
     referencePoint: Point | undefined,
   ): StreetCandidate[] {
-    if (query.postcode && bestLocality) {
+    if (query.postcode && localities.length > 0) {
       return [];
     }
-    // "rue de la Gare Domont" is in Domont, unless the street's own name accounts for "Domont".
-    const communeWords = bestLocality?.match.isExact ? bestLocality.match.matchedWords : [];
+    const requiredWords = listRequiredWords(query, localities);
     const communes = uniq([
       ...(referencePoint ? this.listNearbyCommunes(referencePoint) : []),
       ...this.communesWithStreets.slice(0, LARGEST_COMMUNE_COUNT),
@@ -98,14 +125,14 @@ export class AddressSearch {
       const communeScore = UNNAMED_COMMUNE_SCORE + getNearnessScore(commune, referencePoint);
       return this.streetSearch
         .findCandidates(commune, query.words, query)
-        .filter(({match}) => communeWords.every((word) => match.matchedWords.includes(word)))
+        .filter(({match}) => isSubset(match.matchedWords, requiredWords))
         .map((street) => ({...street, score: street.score + communeScore}));
     });
   }
 
   private listNearbyCommunes(point: Point): CommuneRecord[] {
     const communes = this.communesWithStreets.filter(
-      ({lat, lon}) => Math.hypot(lat - point.lat, lon - point.lon) < NEARBY_LATITUDE_DEGREES,
+      ({lat, lon}) => Math.hypot(lat - point.lat, lon - point.lon) < NEARBY_RADIUS_DEGREES,
     );
     return sortBy(communes, [(commune) => getDistanceKm(commune, point)]).slice(
       0,

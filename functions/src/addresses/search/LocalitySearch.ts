@@ -1,12 +1,13 @@
 import {splitWords} from '@sillage/domain/addresses/splitWords';
 import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
-import {groupBy, memoize, orderBy} from 'es-toolkit';
+import {memoize, orderBy, sumBy} from 'es-toolkit';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import type {Locality} from '../data/loadLocalities';
 import type {NameMatch} from './matchName';
 import {NameIndex} from './NameIndex';
 import type {Query, QueryWord} from './parseQuery';
-import {isDistinctive, isStopWord} from './vocabulary';
+import {COUNTRY_WORD, isDistinctive, isStopWord} from './vocabulary';
 
 // Scores are on the scale of `NameMatch.score`, where a distinctive word spelt right is worth 1.
 const POSTCODE_SCORE = 2;
@@ -15,12 +16,20 @@ const POSTCODE_DEPARTMENT_SCORE = 1;
 const POSTCODE_MISMATCH_SCORE = -1;
 const CONTEXT_WORD_SCORE = 0.8;
 const COMMUNE_POSITION_SCORE = 0.7;
-const EXACT_NAME_SCORE = 0.7;
+const WHOLE_QUERY_SCORE = 0.7;
+const EXACT_NAME_SCORE = 0.5;
+/** Tells "Les Pujols" from "Pujols". */
+const EXACT_ARTICLES_SCORE = 0.3;
 const STREET_NAME_FACTOR = 0.2;
 const POPULATION_DECADE_SCORE = 0.18;
 const NEARNESS_SCORE = 0.8;
 const NEARNESS_HALF_DISTANCE_KM = 30;
 const KIND_SCORES = {commune: 0, arrondissement: 0, area: -0.25, station: -0.1};
+
+/** In a longer query, a shorter word is not taken for a misspelt or unfinished commune. */
+const MIN_INEXACT_LENGTH = 5;
+/** A smaller commune needs more than its name, which is often a plain word: "La Tour", "Le Port". */
+const MIN_WELL_KNOWN_POPULATION = 5000;
 
 const NO_NAME_MATCH: NameMatch = {
   score: 0,
@@ -28,6 +37,7 @@ const NO_NAME_MATCH: NameMatch = {
   isComplete: false,
   hasStart: false,
   isExact: false,
+  hasAllWords: false,
 };
 
 export interface LocalityCandidate {
@@ -38,6 +48,7 @@ export interface LocalityCandidate {
   unexplainedWords: QueryWord[];
   /** The name follows a street type, as in "rue de Lyon", so it is probably not the commune. */
   isInStreetName: boolean;
+  isInCommunePosition: boolean;
 }
 
 const splitContextName = memoize(splitWords);
@@ -52,7 +63,7 @@ function getPostcodeScore({postcodes, commune}: Locality, postcode: string | und
   if (!postcode) {
     return 0;
   }
-  if (postcodes.includes(postcode)) {
+  if (postcodes.some((code) => code.startsWith(postcode))) {
     return POSTCODE_SCORE;
   }
   const isSameDepartment = commune.postcodes.some((code) => code.startsWith(postcode.slice(0, 2)));
@@ -68,6 +79,13 @@ function isContextWord({kind, commune}: Locality, {text, startsStreetName}: Quer
   );
 }
 
+/** Text before a street is often a person or a building, so there only a whole name counts. */
+function hasCommunePosition({matchedWords, isExact}: NameMatch): boolean {
+  const isLeadingName =
+    isExact && matchedWords[0]?.index === 0 && matchedWords.some((word) => word.precedesStreet);
+  return isLeadingName || matchedWords.some((word) => word.isInCommunePosition);
+}
+
 function createCandidate(
   locality: Locality,
   match: NameMatch,
@@ -78,65 +96,82 @@ function createCandidate(
     (word) => !isStopWord(word.text) && !match.matchedWords.includes(word),
   );
   const unexplainedWords = otherWords.filter(
-    (word) => word.text !== 'france' && !isContextWord(locality, word),
+    (word) => word.text !== COUNTRY_WORD && !isContextWord(locality, word),
   );
   const contextWords = otherWords.filter((word) => isContextWord(locality, word));
-  const isInStreetName = match.matchedWords[0]?.startsStreetName ?? false;
-  const isInCommunePosition =
-    unexplainedWords.length === 0 ||
-    (!isInStreetName && match.matchedWords.some((word) => word.isInCommunePosition));
-  const isExactName = match.isExact && unexplainedWords.length === 0;
+  const isInStreetName =
+    match.matchedWords.find(({text}) => !isStopWord(text))?.startsStreetName ?? false;
+  const isInCommunePosition = !isInStreetName && hasCommunePosition(match);
+  const isProminent = isInCommunePosition || unexplainedWords.length === 0;
+  const isExactName = match.isExact && isProminent;
+  const hasExactArticles =
+    isExactName && match.hasAllWords && match.matchedWords.length === query.words.length;
 
   const score =
     match.score * (isInStreetName ? STREET_NAME_FACTOR : 1) +
     getPostcodeScore(locality, query.postcode) +
     (contextWords.some(({text}) => isDistinctive(text)) ? CONTEXT_WORD_SCORE : 0) +
-    (isInCommunePosition ? COMMUNE_POSITION_SCORE : 0) +
+    (isProminent ? COMMUNE_POSITION_SCORE : 0) +
+    (unexplainedWords.length === 0 ? WHOLE_QUERY_SCORE : 0) +
     (isExactName ? EXACT_NAME_SCORE : 0) +
+    (hasExactArticles ? EXACT_ARTICLES_SCORE : 0) +
     POPULATION_DECADE_SCORE * Math.log10(locality.population + 1) +
     getNearnessScore(locality, referencePoint) +
     KIND_SCORES[locality.kind];
-  return {locality, match, score, unexplainedWords, isInStreetName};
+  return {locality, match, score, unexplainedWords, isInStreetName, isInCommunePosition};
+}
+
+function isPlausibleCommune(candidate: LocalityCandidate, query: Query): boolean {
+  const {locality, match, isInCommunePosition} = candidate;
+  const {matchedWords, hasStart, isComplete, isExact} = match;
+  if (isInCommunePosition) {
+    const matchedLength = sumBy(matchedWords, ({text}) => text.length);
+    return isExact || (hasStart && matchedLength >= MIN_INEXACT_LENGTH);
+  }
+  if (getPostcodeScore(locality, query.postcode) > 0) {
+    return isComplete;
+  }
+  const isAddress = query.words.some((word) => word.startsStreetName);
+  return isExact && (isAddress || locality.population >= MIN_WELL_KNOWN_POPULATION);
 }
 
 /** Whether the member may mean this locality, rather than share a word with it by chance. */
-function isPlausible(candidate: LocalityCandidate, {postcode}: Query): boolean {
+function isPlausible(candidate: LocalityCandidate, query: Query): boolean {
   const {locality, match, unexplainedWords, isInStreetName} = candidate;
-  if (unexplainedWords.length === 0 || (postcode && locality.postcodes.includes(postcode))) {
+  if (getPostcodeScore(locality, query.postcode) === POSTCODE_SCORE) {
     return true;
   }
-  if (locality.kind === 'commune') {
-    const isShortenedName =
-      match.hasStart && match.matchedWords.some((word) => word.isInCommunePosition);
-    return match.isComplete || isShortenedName;
+  if (isInStreetName) {
+    return false;
   }
-  const isStationNamed = match.matchedWords.some(({text}) => text === 'gare');
-  const isInStreet = isInStreetName || match.matchedWords.some((word) => word.startsStreetName);
-  return (
-    !isInStreet &&
-    (locality.kind === 'station' ? isStationNamed && match.isComplete : match.isComplete)
-  );
+  if (unexplainedWords.length === 0) {
+    return true;
+  }
+  return locality.kind === 'commune' ? isPlausibleCommune(candidate, query) : match.isExact;
 }
 
 /** Ranks communes, areas and stations by name, postcode, population and nearness. */
 export class LocalitySearch {
   private readonly nameIndex: NameIndex<Locality>;
-  private readonly localitiesByPostcode: Partial<Record<string, {locality: Locality}[]>>;
+  private readonly localitiesByPostcode = new SearchableMap<Locality[]>();
 
   constructor(localities: Locality[]) {
     this.nameIndex = new NameIndex(orderBy(localities, ['population'], ['desc']), ({name}) => name);
-    this.localitiesByPostcode = groupBy(
-      localities.flatMap((locality) => locality.postcodes.map((code) => ({code, locality}))),
-      ({code}) => code,
-    );
+    for (const locality of localities) {
+      for (const postcode of locality.postcodes) {
+        this.localitiesByPostcode.fetch(postcode, () => []).push(locality);
+      }
+    }
   }
 
   /** Best first. */
   findCandidates(query: Query, referencePoint: Point | undefined): LocalityCandidate[] {
-    const matches = new Map<Locality, NameMatch>();
-    for (const {locality} of this.localitiesByPostcode[query.postcode ?? ''] ?? []) {
-      matches.set(locality, NO_NAME_MATCH);
-    }
+    const postcodeGroups = query.postcode
+      ? this.localitiesByPostcode.atPrefix(query.postcode).values()
+      : [];
+    const matches = new Map(
+      [...postcodeGroups].flat().map((locality) => [locality, NO_NAME_MATCH]),
+    );
     for (const {item, match} of this.nameIndex.findMatches(query.words)) {
       matches.set(item, match);
     }

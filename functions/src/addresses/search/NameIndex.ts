@@ -3,7 +3,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import {matchName, type NameMatch, type TermHit, type TermHits} from './matchName';
 import type {QueryWord} from './parseQuery';
-import {isDistinctive} from './vocabulary';
+import {isDistinctive, isStopWord} from './vocabulary';
 
 const PREFIX_QUALITY = 0.8;
 const TYPO_QUALITY = 0.7;
@@ -62,7 +62,7 @@ export class NameIndex<Item> {
         hits.set(term, [...(hits.get(term) ?? []), hit]);
       }
       const terms = [...termHits.keys()].filter(
-        (term) => isDistinctive(term) || !hasDistinctiveWord,
+        (term) => isDistinctive(term) || word.startsStreetName || !hasDistinctiveWord,
       );
       const exactTerms = terms.filter((term) => term === word.text);
       for (const entry of [...this.listEntries(exactTerms), ...this.listEntries(terms)]) {
@@ -88,10 +88,11 @@ export class NameIndex<Item> {
       addHits(this.entriesByWord.fuzzyGet(word.text, 1).keys(), TYPO_QUALITY);
       addHits(listTranspositions(word.text), TYPO_QUALITY);
     }
-    if (!isNumber && word.isLast && word.text.length >= MIN_PREFIX_LENGTH) {
+    if (!isNumber && word.isLast && (word.index > 0 || word.text.length >= MIN_PREFIX_LENGTH)) {
       addHits(this.entriesByWord.atPrefix(word.text).keys(), PREFIX_QUALITY);
     }
-    if (nextWord && this.entriesByWord.has(word.text + nextWord.text)) {
+    const isArticlePair = isStopWord(word.text) && isStopWord(nextWord?.text ?? '');
+    if (nextWord && !isArticlePair && this.entriesByWord.has(word.text + nextWord.text)) {
       addHits([word.text + nextWord.text], RESPACED_QUALITY, [word, nextWord]);
     }
     addHits([word.text], 1);

@@ -5,9 +5,11 @@ import {findHouse} from './houses';
 import type {NameMatch} from './matchName';
 import {NameIndex} from './NameIndex';
 import type {Query, QueryWord} from './parseQuery';
-import {isDistinctive} from './vocabulary';
+import {COUNTRY_WORD, isDistinctive, isStopWord, isStreetType} from './vocabulary';
 
 const MAX_LOADED_COMMUNE_COUNT = 24;
+/** A shorter word is more likely an initial or a misspelt "rue" than part of a name. */
+const MIN_NAME_WORD_LENGTH = 3;
 
 // A long street has one row per postcode: these pick the right row.
 const POSTCODE_SCORE = 0.3;
@@ -22,16 +24,22 @@ export interface StreetCandidate {
 
 /** "rue Victor" may be Rue Victor Cousin, but "rue Victor Dupont" is another street. */
 function isPlausible({isComplete, matchedWords}: NameMatch, words: QueryWord[]): boolean {
-  const isContradicted = matchedWords.some(({index}) =>
-    words.some(
-      (word) =>
-        Math.abs(word.index - index) === 1 &&
-        word.index > (matchedWords[0]?.index ?? 0) &&
-        isDistinctive(word.text) &&
-        !matchedWords.includes(word),
-    ),
-  );
-  return isComplete || !isContradicted;
+  if (isComplete) {
+    return true;
+  }
+  const mainWords = words.filter(({text}) => !isStopWord(text) && text !== COUNTRY_WORD);
+  const isMatched = (word: QueryWord | undefined) =>
+    word !== undefined && matchedWords.includes(word);
+  return !mainWords.some((word, position) => {
+    const nextWord = mainWords[position + 1];
+    const isWithinName =
+      isMatched(mainWords[position - 1]) ||
+      (isMatched(nextWord) && !isStreetType(nextWord?.text ?? ''));
+    const isNameWord =
+      word.startsStreetName ||
+      (isDistinctive(word.text) && word.text.length >= MIN_NAME_WORD_LENGTH);
+    return isWithinName && isNameWord && !isMatched(word);
+  });
 }
 
 /** Searches one commune's streets at a time, and keeps the most recently used in memory. */
@@ -42,6 +50,9 @@ export class StreetSearch {
 
   /** `words` are the query's words without those that name the commune. */
   findCandidates(commune: CommuneRecord, words: QueryWord[], query: Query): StreetCandidate[] {
+    if (words.every(({text}) => isStopWord(text))) {
+      return [];
+    }
     return this.getIndex(commune)
       .findMatches(words)
       .filter(({match}) => isPlausible(match, words))

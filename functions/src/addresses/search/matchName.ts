@@ -4,9 +4,11 @@ import type {QueryWord} from './parseQuery';
 import {getWordWeight, isDistinctive, isStopWord} from './vocabulary';
 
 const MISSING_WORD_PENALTY = 0.35;
+const MAX_MISSING_WEIGHT = 1.5;
 /** People shorten a name from its end: "Chamonix", not "Blanc", for Chamonix-Mont-Blanc. */
 const MISSING_START_PENALTY = 0.3;
 const WORD_ORDER_PENALTY = 0.15;
+const TIE_BREAK_SCALE = 0.001;
 
 /** Query words that can stand for an indexed term, with a quality of 1 if they equal it. */
 export interface TermHit {
@@ -20,12 +22,14 @@ export interface NameMatch {
   score: number;
   /** The query words that the name accounts for, in the name's order. */
   matchedWords: QueryWord[];
-  /** Every distinctive word of the name is in the query. */
+  /** Every word of the name, articles aside, is in the query. */
   isComplete: boolean;
   /** The first distinctive word of the name is in the query. */
   hasStart: boolean;
-  /** Every word of the name, articles aside, is in the query as it is spelt. */
+  /** Complete, and without a typo or an unfinished word. */
   isExact: boolean;
+  /** Every word of the name, articles included, is in the query. */
+  hasAllWords: boolean;
 }
 
 /** Assigns query words to the words of a name, from the end, where an address has its commune. */
@@ -35,11 +39,13 @@ function alignWords(nameWords: string[], hits: TermHits): (TermHit | undefined)[
   let nextIndex = Infinity;
 
   function findBestHit(term: string): TermHit | undefined {
-    const freeHits = hits.get(term)?.filter(({words}) => !words.some((w) => usedWords.has(w)));
+    const freeHits = hits
+      .get(term)
+      ?.filter(({words}) => !words.some((word) => usedWords.has(word)));
     return maxBy(freeHits ?? [], (hit) => {
       const lastIndex = hit.words.at(-1)?.index ?? 0;
-      const closeness = lastIndex < nextIndex ? lastIndex / 1000 : 0;
-      return hit.quality + closeness;
+      // Among equal hits, takes the closest one before the word that was assigned last.
+      return hit.quality + (lastIndex < nextIndex ? lastIndex * TIE_BREAK_SCALE : 0);
     });
   }
 
@@ -91,18 +97,21 @@ export function matchName(nameWords: string[], hits: TermHits): NameMatch {
   const matchedWords = usedHits.flatMap(({words}) => words);
   const hasStart = distinctiveWords.length === 0 || distinctiveWords[0]?.hit !== undefined;
 
-  const wordScore = sumBy(
+  const matchedWeight = sumBy(
     alignedWords,
-    ({word, hit}) => getWordWeight(word) * (hit ? hit.quality : -MISSING_WORD_PENALTY),
+    ({word, hit}) => getWordWeight(word) * (hit?.quality ?? 0),
   );
+  const missingWeight = sumBy(alignedWords, ({word, hit}) => (hit ? 0 : getWordWeight(word)));
   return {
     score:
-      wordScore -
+      matchedWeight -
+      MISSING_WORD_PENALTY * Math.min(missingWeight, MAX_MISSING_WEIGHT) -
       WORD_ORDER_PENALTY * countOrderBreaks(matchedWords) -
       (hasStart ? 0 : MISSING_START_PENALTY),
     matchedWords,
-    isComplete: distinctiveWords.every(({hit}) => hit),
+    isComplete: alignedWords.every(({word, hit}) => isStopWord(word) || hit),
     hasStart,
     isExact: alignedWords.every(({word, hit}) => isStopWord(word) || hit?.quality === 1),
+    hasAllWords: alignedWords.every(({hit}) => hit),
   };
 }

@@ -1,5 +1,6 @@
 import type {AddressResult, Precision} from '@sillage/domain/addresses/address';
 import type {Point} from '@sillage/domain/geo/point';
+import {minBy} from 'es-toolkit';
 
 import type {CommuneRecord} from '../data/loadCommunes';
 import type {Locality} from '../data/loadLocalities';
@@ -28,6 +29,11 @@ function getPrecision({kind, commune}: Locality): Precision {
   }
 }
 
+/** The roundest one: 13100 for Aix-en-Provence, rather than 13080. */
+function findMainPostcode(postcodes: string[]): string | undefined {
+  return minBy(postcodes, (postcode) => postcode.replace(/0+$/, '').length);
+}
+
 /** A query that says more than the locality's name stays the label, and its point is approximate. */
 export function toLocalityResult(
   {locality, unexplainedWords}: LocalityCandidate,
@@ -35,7 +41,7 @@ export function toLocalityResult(
 ): AddressResult {
   const {name, commune, postcodes, lat, lon} = locality;
   const label = unexplainedWords.length > 0 ? query.text : name;
-  const postcode = postcodes.find((code) => code === query.postcode) ?? postcodes[0];
+  const postcode = postcodes.find((code) => code === query.postcode) ?? findMainPostcode(postcodes);
   const context = formatContext(label, commune, postcode);
   return {label, commune: commune.name, context, lat, lon, precision: getPrecision(locality)};
 }
