@@ -6,7 +6,7 @@ import type {CommuneRow, DepartmentRow} from '@functions/addresses/data/rows';
 import {buildAreaRows} from './buildAreaRows';
 import {buildStationRows} from './buildStationRows';
 import {type LocatedCommune, locateCommunes} from './locateCommunes';
-import {getNameKey, groupIntoMap, toCoordinates} from './points';
+import {createNamesakeLister, toCoordinates} from './points';
 import {
   readGeoLitePoints,
   readGeoNamesEntries,
@@ -37,10 +37,17 @@ async function buildAddressData(): Promise<void> {
   const geoNamesPoints = readGeoNamesPoints();
   const geoLitePoints = readGeoLitePoints();
   const stations = await readStations();
-  const pointsByName = groupIntoMap([...geoNamesPoints, ...geoLitePoints, ...stations], ({name}) =>
-    getNameKey(name),
+  const listNamedPoints = createNamesakeLister(
+    [...geoNamesPoints, ...geoLitePoints, ...stations],
+    ({name}) => name,
   );
-  const sources = {officialCommunes, geoNamesEntries, geoNamesPoints, geoLitePoints, pointsByName};
+  const sources = {
+    officialCommunes,
+    geoNamesEntries,
+    geoNamesPoints,
+    geoLitePoints,
+    listNamedPoints,
+  };
   const communes = locateCommunes(
     officialCommunes.filter(({type}) => type === 'commune-actuelle'),
     {...sources, groupCodes: readGroupCodes()},

@@ -5,8 +5,14 @@ import {splitWords} from '@sillage/domain/addresses/splitWords';
 import {getDistanceKm} from '@sillage/domain/geo/point';
 import {deburr, uniqBy, upperFirst} from 'es-toolkit';
 
-import type {LocatedCommune, PointsByName} from './locateCommunes';
-import {createNearbyLister, findNearest, getNameKey, groupIntoMap, toCoordinates} from './points';
+import type {LocatedCommune} from './locateCommunes';
+import {
+  createNamesakeLister,
+  createNearbyLister,
+  findNearest,
+  getNameKey,
+  toCoordinates,
+} from './points';
 import type {GeoNamesEntry, NamedPoint, OfficialCommune} from './sources';
 
 const MAX_FORMER_COMMUNE_DISTANCE_KM = 20;
@@ -22,7 +28,7 @@ interface AreaSources {
   geoNamesEntries: GeoNamesEntry[];
   geoNamesPoints: NamedPoint[];
   geoLitePoints: NamedPoint[];
-  pointsByName: PointsByName;
+  listNamedPoints: (name: string) => NamedPoint[];
 }
 
 function buildArrondissementRows({officialCommunes, geoNamesPoints}: AreaSources): AreaRow[] {
@@ -58,7 +64,7 @@ function buildCodedRows(sources: AreaSources): AreaRow[] {
   });
   const formerCommuneRows = sources.officialCommunes.flatMap(({nom, chefLieu = ''}) => {
     const commune = communesByCode.get(chefLieu);
-    const namesakes = sources.pointsByName.get(getNameKey(nom)) ?? [];
+    const namesakes = sources.listNamedPoints(nom);
     const point = commune && findNearest(namesakes, commune, MAX_FORMER_COMMUNE_DISTANCE_KM);
     return point ? [createAreaRow({...point, name: nom}, commune, FORMER_COMMUNE_POPULATION)] : [];
   });
@@ -111,14 +117,14 @@ function isSearchableName(name: string): boolean {
 }
 
 export function buildAreaRows(sources: AreaSources): AreaRow[] {
-  const communesByName = groupIntoMap(sources.communes, ({nom}) => getNameKey(nom));
+  const listNamedCommunes = createNamesakeLister(sources.communes, ({nom}) => nom);
   const arrondissementRows = buildArrondissementRows(sources);
   const cityCodes = new Set(arrondissementRows.map(([, inseeCode]) => inseeCode));
 
   // The sources misplace some communes. A commune's name is kept as an area only where the source
   // is precise (a population, or within a divided city) and that commune is far away.
   function isMisplacedCommune([name, inseeCode, , population, lat, lon]: AreaRow): boolean {
-    const namesakes = communesByName.get(getNameKey(name)) ?? [];
+    const namesakes = listNamedCommunes(name);
     const maxDistanceKm =
       population > 0 || cityCodes.has(inseeCode) ? MIN_NAMESAKE_DISTANCE_KM : Infinity;
     return findNearest(namesakes, {lat, lon}, maxDistanceKm) !== undefined;

@@ -14,11 +14,9 @@ const MAIN_TOWNS: Partial<Record<string, string>> = {"L'Île-d'Yeu": 'Port-Joinv
 
 export type LocatedCommune = OfficialCommune & Point & {isEstimated: boolean};
 
-export type PointsByName = Map<string, NamedPoint[]>;
-
 interface LocationSources {
   geoNamesEntries: GeoNamesEntry[];
-  pointsByName: PointsByName;
+  listNamedPoints: (name: string) => NamedPoint[];
   groupCodes: Map<string, string>;
 }
 
@@ -81,7 +79,7 @@ function listNameKeys(name: string): string[] {
 /** Locates each commune by INSEE code, else by name among its neighbours, else at their centre. */
 export function locateCommunes(
   communes: OfficialCommune[],
-  {geoNamesEntries, pointsByName, groupCodes}: LocationSources,
+  {geoNamesEntries, listNamedPoints, groupCodes}: LocationSources,
 ): LocatedCommune[] {
   const entriesByCode = groupIntoMap(geoNamesEntries, ({inseeCode}) => inseeCode);
   const pointsByCode = new Map(
@@ -92,7 +90,7 @@ export function locateCommunes(
   for (const commune of communes.filter(({code}) => !pointsByCode.get(code))) {
     const centre = findInitialCentre(commune);
     const namesakes = listNameKeys(commune.nom).map((nameKey) =>
-      findNearest(pointsByName.get(nameKey) ?? [], centre, centre.maxDistanceKm),
+      findNearest(listNamedPoints(nameKey), centre, centre.maxDistanceKm),
     );
     pointsByCode.set(commune.code, compact(namesakes)[0]);
   }

@@ -9,6 +9,16 @@ export function getNameKey(name: string): string {
     .replace(/^(le|la|les|l) /, '');
 }
 
+/** Finds items by name, ignoring spaces too: "Loc-Maria" is "Locmaria". */
+export function createNamesakeLister<Item>(
+  items: Item[],
+  getName: (item: Item) => string,
+): (name: string) => Item[] {
+  const getCompactKey = (name: string) => getNameKey(name).replaceAll(' ', '');
+  const itemsByKey = groupIntoMap(items, (item) => getCompactKey(getName(item)));
+  return (name) => itemsByKey.get(getCompactKey(name)) ?? [];
+}
+
 export function getMedianPoint(points: Point[]): Point {
   return {lat: median(points.map(({lat}) => lat)), lon: median(points.map(({lon}) => lon))};
 }

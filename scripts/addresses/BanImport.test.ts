@@ -134,12 +134,12 @@ test('reports progress for each file', async () => {
 });
 
 test('replaces an estimated commune point with the median of its addresses', async () => {
-  const rows = ['48.37', '48.375', '48.39'].map(
-    (lat, index) => `${index + 1};;Rue du Bourg;29280;29130;-4.64;${lat}`,
+  const rows = ['3.8', '3.81', '3.9'].map(
+    (lat, index) => `${index + 1};;Rue du Bourg;97316;97362;-54.15;${lat}`,
   );
 
   await importContents([createCsv(...rows)]);
 
-  const commune = loadCommunes(dataDirectory).find(({inseeCode}) => inseeCode === '29130');
-  expect(commune).toMatchObject({lat: 48.375, lon: -4.64, isEstimated: false});
+  const commune = loadCommunes(dataDirectory).find(({inseeCode}) => inseeCode === '97362');
+  expect(commune).toMatchObject({lat: 3.81, lon: -54.15, isEstimated: false});
 });

@@ -10,7 +10,7 @@ function restoreLeadingZero(code: string): string {
 /** Empty for an address that has no position yet. */
 const coordinateSchema = z
   .string()
-  .regex(/^([-+]?\d+([.,]\d+)?)?$/, 'must be in decimal degrees')
+  .regex(/^([-+]?\d+([.,]\d+)?(e[-+]?\d+)?)?$/i, 'must be in decimal degrees')
   .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))));
 
 /** The columns of a BAN file that the import reads. */
@@ -24,7 +24,12 @@ export const banRowSchema = z.object({
     .string()
     .min(1, 'must not be empty')
     .refine((name) => !name.includes(REPLACEMENT_CHARACTER), 'is not UTF-8: save the file as UTF-8')
-    .transform((name) => name.normalize().replace(/\s+/g, ' ')),
+    .transform((name) =>
+      name
+        .normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    ),
   code_postal: z
     .string()
     .regex(/^(\d{4,5})?$/, 'must have 5 digits')

@@ -20,7 +20,7 @@ const NEARBY_COMMUNE_COUNT = 4;
 const NEARBY_RADIUS_DEGREES = 0.1;
 const LARGEST_COMMUNE_COUNT = 3;
 /** Stands for the commune's score when the query names a street alone. */
-const UNNAMED_COMMUNE_SCORE = 1.9;
+const UNNAMED_COMMUNE_SCORE = 1.2;
 
 function isFullyExplained({unexplainedWords}: LocalityCandidate): boolean {
   return unexplainedWords.length === 0;
@@ -74,7 +74,7 @@ export class AddressSearch {
     const streets = isLocalityName
       ? []
       : [
-          ...this.findStreetsInNamedCommunes(query, localities),
+          ...this.findStreetsInNamedCommunes(query, allLocalities),
           ...this.findStreetsInOtherCommunes(query, allLocalities, referencePoint),
         ];
 

@@ -16,7 +16,7 @@ const POSTCODE_DEPARTMENT_SCORE = 1;
 const POSTCODE_MISMATCH_SCORE = -1;
 const CONTEXT_WORD_SCORE = 0.8;
 const COMMUNE_POSITION_SCORE = 0.7;
-const WHOLE_QUERY_SCORE = 0.7;
+export const WHOLE_QUERY_SCORE = 0.7;
 const EXACT_NAME_SCORE = 0.5;
 /** Tells "Les Pujols" from "Pujols". */
 const EXACT_ARTICLES_SCORE = 0.3;

@@ -1,7 +1,10 @@
+import {difference} from 'es-toolkit';
+
 import type {CommuneRecord} from '../data/loadCommunes';
 import type {StreetRow} from '../data/rows';
 import {readStreets} from '../data/streetFiles';
 import {findHouse} from './houses';
+import {WHOLE_QUERY_SCORE} from './LocalitySearch';
 import type {NameMatch} from './matchName';
 import {NameIndex} from './NameIndex';
 import type {Query, QueryWord} from './parseQuery';
@@ -58,8 +61,12 @@ export class StreetSearch {
       .filter(({match}) => isPlausible(match, words))
       .map(({item: street, match}) => {
         const [, postcode, houses] = street;
+        const isWholeQuery = difference(words, match.matchedWords).every(
+          ({text}) => !isDistinctive(text),
+        );
         const score =
           match.score +
+          (isWholeQuery ? WHOLE_QUERY_SCORE : 0) +
           (postcode === query.postcode ? POSTCODE_SCORE : 0) +
           (findHouse(houses, query.houseNumber) ? HOUSE_NUMBER_SCORE : 0);
         return {commune, street, match, score};
