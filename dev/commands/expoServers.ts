@@ -1,6 +1,7 @@
 import {PHONE_PORT, PREVIEW_PORT} from '@dev/backend/endpoints';
 
 import {CommandError} from './CommandError';
+import {serveSinglePageApp} from './serveSinglePageApp';
 import type {Supervisor} from './Supervisor';
 
 const WEB_PROJECT = 'dev/web';
@@ -28,16 +29,15 @@ export function startPhoneServer(supervisor: Supervisor): Promise<void> {
 
 /** Exports the browser preview, then serves the static files at `PREVIEW_URL`. */
 export async function servePreviewExport(supervisor: Supervisor): Promise<void> {
-  const options = {command: 'expo', cwd: WEB_PROJECT, env: EXPO_ENVIRONMENT};
   const exitCode = await supervisor.runProcess({
-    ...options,
+    command: 'expo',
     args: ['export', '--platform=web', '--no-minify'],
+    cwd: WEB_PROJECT,
+    env: EXPO_ENVIRONMENT,
   });
   if (exitCode !== 0) {
     throw new CommandError(`expo export exited with code ${exitCode}.`);
   }
-  await supervisor.startServer('expo serve', /Server running at/, {
-    ...options,
-    args: ['serve', `--port=${PREVIEW_PORT}`],
-  });
+  const server = await serveSinglePageApp(`${WEB_PROJECT}/dist`, PREVIEW_PORT);
+  supervisor.addCleanup(() => server.close());
 }
