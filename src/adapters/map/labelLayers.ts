@@ -5,7 +5,8 @@ import type {MapPalette} from './mapPalette';
 import {selectTileLayer} from './terrainLayers';
 
 const TOWN_POPULATION = 15_000;
-const CITY_POPULATION = 100_000;
+const LARGE_TOWN_POPULATION = 100_000;
+const CITY_POPULATION = 200_000;
 
 type SymbolLayout = SymbolLayerSpecification['layout'];
 
@@ -78,7 +79,12 @@ export function createLabelLayers(palette: MapPalette): LayerSpecification[] {
       id: 'towns',
       type: 'symbol',
       ...selectTileLayer('places'),
-      filter: ['all', ['>=', ['get', 'population'], TOWN_POPULATION], ['==', ['get', 'abroad'], 0]],
+      filter: [
+        'all',
+        ['>=', ['get', 'population'], TOWN_POPULATION],
+        ['<', ['get', 'population'], CITY_POPULATION],
+        ['==', ['get', 'abroad'], 0],
+      ],
       layout: {
         ...createPlaceLayout('PlusJakartaSans-Bold'),
         'text-padding': 4,
@@ -89,11 +95,35 @@ export function createLabelLayers(palette: MapPalette): LayerSpecification[] {
           4,
           11,
           12,
-          ['step', ['get', 'population'], 13, CITY_POPULATION, 18],
+          ['step', ['get', 'population'], 13, LARGE_TOWN_POPULATION, 18],
         ],
-        // A town's name steps aside from a marker before it is hidden.
         'text-variable-anchor': ['center', 'bottom', 'top'],
         'text-radial-offset': ['interpolate', ['linear'], ['zoom'], 7, 0.2, 9, 1.6],
+      },
+      paint: {...halo, 'text-color': palette.label},
+    },
+    {
+      id: 'cities',
+      type: 'symbol',
+      ...selectTileLayer('places'),
+      filter: ['all', ['>=', ['get', 'population'], CITY_POPULATION], ['==', ['get', 'abroad'], 0]],
+      layout: {
+        ...createPlaceLayout('PlusJakartaSans-Bold'),
+        'text-padding': 1,
+        'text-size': ['interpolate', ['linear'], ['zoom'], 4, 11, 7, 15, 12, 19],
+        // A city's name tries each side of a marker before it is hidden.
+        'text-variable-anchor': [
+          'center',
+          'bottom',
+          'top',
+          'right',
+          'left',
+          'top-right',
+          'bottom-right',
+          'top-left',
+          'bottom-left',
+        ],
+        'text-radial-offset': 1.3,
       },
       paint: {...halo, 'text-color': palette.label},
     },

@@ -27,8 +27,8 @@ export type MapPalette = typeof lightPalette;
 const darkPalette: MapPalette = {
   land: '#1F2924',
   foreignLand: '#151B18',
-  water: '#11303F',
-  river: '#1A3E50',
+  water: '#163C50',
+  river: '#204B61',
   urban: '#2B322D',
   hills: '#203127',
   mountains: '#223A2B',

@@ -14,7 +14,7 @@ const SELECTED_PIN_SCALE = 1.35;
 const PIN_CLUSTERING = {cluster: true, clusterRadius: 32, clusterMaxZoom: MAX_ZOOM};
 
 /** A GeoJSON source and the layers that draw it. */
-export interface Overlay {
+interface Overlay {
   id: OverlayId;
   isPressable: boolean;
   clustering?: typeof PIN_CLUSTERING;
