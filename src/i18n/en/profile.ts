@@ -38,7 +38,7 @@ export const profile = {
     add: 'Add a phone or e-mail',
   },
   premium: {
-    offer: 'Unlimited activities, and groups of your own',
+    free: 'Unlimited activities, and groups of your own',
     active: 'Active until {{date}}',
     grace: 'Payment problem: check your store account',
     expired: 'Ended on {{date}}',

@@ -1,3 +1,43 @@
-export function CreditsScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Row} from '@/components/blocks/Row/Row';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Screen} from '@/components/blocks/Screen/Screen';
+import {Text} from '@/components/blocks/Text/Text';
+import {useDependencies} from '@/hooks/useDependencies';
+import {useHeader} from '@/hooks/useHeader';
+import {useToast} from '@/hooks/useToast';
+import {DATA_SOURCES} from './dataSources';
+
+export function CreditsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {externalApps} = useDependencies();
+  const toast = useToast();
+  useHeader({title: t('legal.titles.Credits')});
+
+  function openSource(url: string): void {
+    externalApps.openUrl(url).catch(() => toast.showError(t('common.linkFailed')));
+  }
+
+  return (
+    <Screen edges={['bottom']}>
+      <ScrollView contentContainerClassName="gap-4 px-4 pb-6 pt-2">
+        <Text color="muted">{t('legal.credits.introduction')}</Text>
+        <RowGroup>
+          {DATA_SOURCES.map(({content, name, licence, url}) => (
+            <Row
+              key={content}
+              title={name}
+              subtitle={`${t(`legal.credits.contents.${content}`)} · ${licence ?? t('legal.credits.publicDomain')}`}
+              trailing={<Icon name="open-in-new" size={18} color="muted" />}
+              hasChevron={false}
+              onPress={() => openSource(url)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollView>
+    </Screen>
+  );
 }

@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {type ProfileInput, profileInputSchema} from '@sillage/domain/users/profileInput';
 import type {User} from '@sillage/domain/users/user';
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {useForm, type UseFormReturn} from 'react-hook-form';
+import {formatPhone} from '@/utils/format/formatPhone';
 import type {ProfileFormValues} from '../profileFormValues';
 
 export type ProfileFormApi = UseFormReturn<ProfileFormValues, unknown, ProfileInput>;
@@ -17,7 +17,7 @@ export function useProfileForm(profile?: User): ProfileFormApi {
       homeLat: profile?.homeLat ?? null,
       homeLon: profile?.homeLon ?? null,
       homeLabel: profile?.homeLabel ?? null,
-      phone: parsePhoneNumberFromString(profile?.phone ?? '')?.formatInternational() ?? '',
+      phone: formatPhone(profile?.phone ?? ''),
       contactEmail: profile?.contactEmail ?? '',
     },
   });

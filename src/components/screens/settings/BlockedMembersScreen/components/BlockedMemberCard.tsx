@@ -1,0 +1,55 @@
+import type {BlockedUser} from '@sillage/domain/safety/blockedUser';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {Row} from '@/components/blocks/Row/Row';
+import {useAction} from '@/hooks/useAction';
+import {useConfirmation} from '@/hooks/useConfirmation';
+import {useDependencies} from '@/hooks/useDependencies';
+import {useFormatter} from '@/hooks/useFormatter';
+import {useUserId} from '@/hooks/useUserId';
+
+export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): ReactElement {
+  const {alias, blockedUserId, createdAt} = blockedUser;
+  const {t} = useTranslation();
+  const {safetyService} = useDependencies();
+  const {formatDatePattern} = useFormatter();
+  const requestConfirmation = useConfirmation();
+  const userId = useUserId();
+  const unblocking = useAction({
+    perform: (id: string) => safetyService.unblockUser(userId, id),
+    successMessage: t('settings.blocked.done', {alias}),
+  });
+
+  async function handleUnblock(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.blocked.confirmTitle', {alias}),
+      message: t('settings.blocked.confirmMessage'),
+      confirmLabel: t('settings.blocked.unblock'),
+    });
+    if (isConfirmed) {
+      unblocking.run(blockedUserId);
+    }
+  }
+
+  return (
+    <Card className="mb-3 py-0.5">
+      <Row
+        leading={<Avatar name={alias} />}
+        title={alias}
+        subtitle={t('settings.blocked.since', {date: formatDatePattern(createdAt, 'PP')})}
+        trailing={
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('settings.blocked.unblock')}
+            aria-label={t('settings.blocked.unblockMember', {alias})}
+            onPress={() => void handleUnblock()}
+          />
+        }
+      />
+    </Card>
+  );
+}
