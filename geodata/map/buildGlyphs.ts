@@ -4,9 +4,11 @@ import {promisify} from 'node:util';
 
 import {range as encodeRange} from 'fontnik';
 
-import {FONT_STACKS, type FontStack, GLYPH_RANGES} from '@/adapters/map/mapConstants';
+import type {FontStack, GlyphRange} from '@/adapters/map/mapConstants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/map/glyphs');
+
+const GLYPH_RANGES: GlyphRange[] = ['0-255', '256-511', '8192-8447'];
 
 const FONT_FILES: Record<FontStack, string> = {
   'PlusJakartaSans-Medium': '500Medium/PlusJakartaSans_500Medium.ttf',
@@ -14,10 +16,8 @@ const FONT_FILES: Record<FontStack, string> = {
 };
 
 async function buildGlyphs(): Promise<void> {
-  for (const fontStack of FONT_STACKS) {
-    const font = readFileSync(
-      require.resolve(`@expo-google-fonts/plus-jakarta-sans/${FONT_FILES[fontStack]}`),
-    );
+  for (const [fontStack, fontFile] of Object.entries(FONT_FILES)) {
+    const font = readFileSync(require.resolve(`@expo-google-fonts/plus-jakarta-sans/${fontFile}`));
     const directory = path.join(OUTPUT_DIRECTORY, fontStack);
     mkdirSync(directory, {recursive: true});
     for (const range of GLYPH_RANGES) {

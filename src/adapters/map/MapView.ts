@@ -11,7 +11,7 @@ export interface MapPin {
   sport: string;
 }
 
-export interface MapBubble {
+interface MapBubble {
   id: string;
   point: Point;
   count: number;

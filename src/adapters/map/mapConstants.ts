@@ -11,9 +11,7 @@ export const PRESS_RADIUS = 22;
 /** The marker PNG files hold this many pixels per point. */
 export const MARKER_PIXEL_RATIO = 3;
 
-export const FONT_STACKS = ['PlusJakartaSans-Medium', 'PlusJakartaSans-Bold'] as const;
-export type FontStack = (typeof FONT_STACKS)[number];
+export type FontStack = 'PlusJakartaSans-Medium' | 'PlusJakartaSans-Bold';
 
 /** Latin-1, Latin Extended-A (œ, Ÿ) and general punctuation (’, –). */
-export const GLYPH_RANGES = ['0-255', '256-511', '8192-8447'] as const;
-export type GlyphRange = (typeof GLYPH_RANGES)[number];
+export type GlyphRange = '0-255' | '256-511' | '8192-8447';

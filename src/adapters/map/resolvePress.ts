@@ -8,7 +8,7 @@ import type {MapPin, MapViewport} from './MapView';
 /** Zooming just to the expansion level would leave the cluster's parts touching. */
 const EXTRA_EXPANSION_ZOOM = 0.8;
 
-export interface ClusterSource {
+interface ClusterSource {
   getClusterExpansionZoom(clusterId: number): Promise<number>;
   getClusterLeaves(clusterId: number, limit: number, offset: number): Promise<Feature[]>;
 }
