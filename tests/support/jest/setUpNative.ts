@@ -14,6 +14,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The library's own mock returns undefined for every id.
+jest.mock('expo-crypto', () => ({randomUUID: jest.requireActual('node:crypto').randomUUID}));
+
 // FlashList renders no row until it has measured itself, and Jest has no layout engine.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = {x: 0, y: 0, width: 390, height: 844};
