@@ -1,0 +1,94 @@
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
+import {renderApp} from '@tests/support/app/renderApp';
+import {createMember, type TestMember} from '@tests/support/app/testMembers';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function openSettings(member: TestMember) {
+  const device = renderApp(member, {path: 'profile'});
+  await pressButton(/^Settings/);
+  return device;
+}
+
+test('shows an edited alias on the Profile tab', async () => {
+  renderApp(await createMember(), {path: 'profile'});
+  await pressButton('Edit profile');
+  await userEvent.paste(await screen.findByLabelText('Alias'), 'Nora B.');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', {name: 'Nora B.'})).toBeOnTheScreen();
+});
+
+test('adds a switched-off category to mutedCategories', async () => {
+  const member = await createMember({mutedCategories: ['groups']});
+  await openSettings(member);
+  await pressButton('Notifications');
+
+  await userEvent.press(await screen.findByRole('switch', {name: /^Carpool/}));
+
+  await waitFor(async () =>
+    expect(await readDocument(`users/${member.uid}`)).toMatchObject({
+      mutedCategories: ['groups', 'carpool'],
+    }),
+  );
+});
+
+test('empties the block list when its last member is unblocked', async () => {
+  const member = await createMember();
+  const blockedUser = {blockedUserId: 'hugo', alias: 'Hugo', createdAt: new Date()};
+  await writeDocument(`users/${member.uid}/blockedUsers/hugo`, blockedUser);
+  await openSettings(member);
+  await pressButton('Blocked members');
+
+  await pressButton('Unblock Hugo');
+  await screen.findByText('Unblock Hugo?');
+  await userEvent.press(screen.getByLabelText('Unblock'));
+
+  expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+});
+
+test('passes the export to the share sheet as one JSON file', async () => {
+  const {shareSheet} = await openSettings(await createMember({alias: 'Margaux'}));
+
+  await pressButton(/^Export my data/);
+
+  await waitFor(() =>
+    expect(shareSheet.shareJsonFile.mock.calls).toEqual([
+      [expect.stringMatching(/\.json$/), expect.stringContaining('"alias": "Margaux"')],
+    ]),
+  );
+});
+
+test('completes a deletion that is started again after a failure', async () => {
+  const member = await createMember();
+  await openSettings(member);
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+  jest
+    .spyOn(member.firebase, 'callFunction')
+    .mockRejectedValueOnce({code: 'functions/unavailable'});
+  await pressButton('Delete for good');
+  await screen.findByText(/safe to start it again/);
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await screen.findByRole('button', {name: 'Sign in with e-mail'});
+  expect(await readDocument(`users/${member.uid}`)).toBeUndefined();
+});
+
+test.each([
+  ['Data statement', /Contact details disappear from an activity 7 days after it ends/],
+  ['Terms', /up to 3 open activities/],
+  ['Data credits', /GeoNames/],
+])('opens %s', async (name, expectedText) => {
+  await openSettings(await createMember());
+
+  await pressButton(name);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
