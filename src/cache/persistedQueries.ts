@@ -1,5 +1,6 @@
 import {activityDetailsSchema, activitySchema} from '@sillage/domain/activities/activity';
 import {messageSchema} from '@sillage/domain/chat/message';
+import {groupMemberSchema, groupSchema} from '@sillage/domain/groups/group';
 import {participationSchema} from '@sillage/domain/participations/participation';
 import {blockedUserSchema} from '@sillage/domain/safety/blockedUser';
 import {userSchema} from '@sillage/domain/users/user';
@@ -35,6 +36,9 @@ export const PERSISTED_QUERY_SCHEMAS: Record<string, z.ZodType> = {
   discoverMap: createPageSchema(activitySchema),
   discoverCounts: z.record(z.string(), z.number()),
   commune: z.string(),
+  ownMemberships: z.array(groupMemberSchema),
+  ownMembership: groupMemberSchema.nullable(),
+  group: groupSchema,
   participants: z.array(participationSchema),
   messages: z.array(messageSchema),
 };

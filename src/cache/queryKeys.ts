@@ -24,3 +24,15 @@ export function getParticipantsKey(activityId: string): QueryKey {
 export function getMessagesKey(threadId: string): QueryKey {
   return ['messages', threadId];
 }
+
+export function getGroupKey(groupId: string): QueryKey {
+  return ['group', groupId];
+}
+
+export function getOwnMembershipKey(groupId: string): QueryKey {
+  return ['ownMembership', groupId];
+}
+
+export function getGroupMembersKey(groupId: string): QueryKey {
+  return ['groupMembers', groupId];
+}

@@ -1,5 +1,181 @@
+import {type Activity, activitySchema} from '@sillage/domain/activities/activity';
+import type {CallablePayload} from '@sillage/domain/callables/callables';
+import {
+  type Group,
+  type GroupMember,
+  groupMemberSchema,
+  groupSchema,
+} from '@sillage/domain/groups/group';
+import {
+  collection,
+  collectionGroup,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  type Query,
+  query,
+  startAfter,
+  startAt,
+  where,
+} from 'firebase/firestore';
+import type {Observer, Unsubscribe} from '@/types/Observer';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+import {
+  fetchDocument,
+  fetchDocuments,
+  watchDocument,
+  watchDocuments,
+} from '../FirebaseClient/snapshots';
 
+export const GROUP_PAGE_SIZE = 30;
+const OWN_MEMBERSHIP_MAX_COUNT = 100;
+
+export type GroupFilter = {areaKeys: string[]} | {searchKey: string};
+type MemberPayload = CallablePayload<'acceptGroupMember'>;
+
+interface OutingFilter {
+  groupId: string;
+  /** Rules refuse a non-member's query unless it asks for public outings only. */
+  isMember: boolean;
+  from: Date;
+}
+
+/** Each paged method takes the last item of the previous page, or null for the first page. */
 export class GroupService {
   constructor(private readonly firebase: FirebaseClient) {}
+
+  fetchGroup(groupId: string): Promise<Group | null> {
+    return fetchDocument(doc(this.firebase.firestore, 'groups', groupId), groupSchema);
+  }
+
+  watchGroup(groupId: string, observer: Observer<Group | null>): Unsubscribe {
+    return watchDocument(doc(this.firebase.firestore, 'groups', groupId), groupSchema, observer);
+  }
+
+  /** Largest first. */
+  fetchGroups(filter: GroupFilter, lastGroup: Group | null): Promise<Group[]> {
+    return fetchDocuments(
+      query(
+        collection(this.firebase.firestore, 'groups'),
+        'searchKey' in filter
+          ? where('searchKeys', 'array-contains', filter.searchKey)
+          : where('areaKeys', 'array-contains-any', filter.areaKeys),
+        orderBy('memberCount', 'desc'),
+        orderBy(documentId(), 'desc'),
+        ...(lastGroup ? [startAfter(lastGroup.memberCount, lastGroup.id)] : []),
+        limit(GROUP_PAGE_SIZE),
+      ),
+      groupSchema,
+    );
+  }
+
+  /** Soonest first. */
+  fetchOutings(
+    {groupId, isMember, from}: OutingFilter,
+    lastOuting: Activity | null,
+  ): Promise<Activity[]> {
+    return fetchDocuments(
+      query(
+        collection(this.firebase.firestore, 'activities'),
+        where('groupId', '==', groupId),
+        ...(isMember ? [] : [where('isListed', '==', true)]),
+        orderBy('startAt'),
+        orderBy(documentId()),
+        lastOuting ? startAfter(lastOuting.startAt, lastOuting.id) : startAt(from),
+        limit(GROUP_PAGE_SIZE),
+      ),
+      activitySchema,
+    );
+  }
+
+  watchMembership(
+    groupId: string,
+    userId: string,
+    observer: Observer<GroupMember | null>,
+  ): Unsubscribe {
+    return watchDocument(
+      doc(this.firebase.firestore, 'groups', groupId, 'members', userId),
+      groupMemberSchema,
+      observer,
+    );
+  }
+
+  watchOwnMemberships(userId: string, observer: Observer<GroupMember[]>): Unsubscribe {
+    return watchDocuments(
+      query(
+        collectionGroup(this.firebase.firestore, 'members'),
+        where('userId', '==', userId),
+        limit(OWN_MEMBERSHIP_MAX_COUNT),
+      ),
+      groupMemberSchema,
+      observer,
+    );
+  }
+
+  /** Longest-standing first. */
+  fetchMembers(groupId: string, lastMember: GroupMember | null): Promise<GroupMember[]> {
+    return fetchDocuments(
+      query(
+        this.createMembersQuery(groupId, 'active'),
+        ...(lastMember ? [startAfter(lastMember.joinedAt, lastMember.userId)] : []),
+      ),
+      groupMemberSchema,
+    );
+  }
+
+  /** The page of oldest requests. Answering one lets the next in. */
+  watchRequests(groupId: string, observer: Observer<GroupMember[]>): Unsubscribe {
+    return watchDocuments(this.createMembersQuery(groupId, 'pending'), groupMemberSchema, observer);
+  }
+
+  createGroup(payload: CallablePayload<'createGroup'>): Promise<void> {
+    return this.firebase.callFunction('createGroup', payload);
+  }
+
+  updateGroup(payload: CallablePayload<'updateGroup'>): Promise<void> {
+    return this.firebase.callFunction('updateGroup', payload);
+  }
+
+  deleteGroup(groupId: string): Promise<void> {
+    return this.firebase.callFunction('deleteGroup', {groupId});
+  }
+
+  requestMembership(groupId: string): Promise<void> {
+    return this.firebase.callFunction('requestGroupMembership', {groupId});
+  }
+
+  withdrawRequest(groupId: string): Promise<void> {
+    return this.firebase.callFunction('withdrawGroupRequest', {groupId});
+  }
+
+  leaveGroup(groupId: string): Promise<void> {
+    return this.firebase.callFunction('leaveGroup', {groupId});
+  }
+
+  acceptMember(payload: MemberPayload): Promise<void> {
+    return this.firebase.callFunction('acceptGroupMember', payload);
+  }
+
+  refuseMember(payload: MemberPayload): Promise<void> {
+    return this.firebase.callFunction('refuseGroupMember', payload);
+  }
+
+  removeMember(payload: MemberPayload): Promise<void> {
+    return this.firebase.callFunction('removeGroupMember', payload);
+  }
+
+  transferAdmin(payload: MemberPayload): Promise<void> {
+    return this.firebase.callFunction('transferGroupAdmin', payload);
+  }
+
+  private createMembersQuery(groupId: string, status: GroupMember['status']): Query {
+    return query(
+      collection(this.firebase.firestore, 'groups', groupId, 'members'),
+      where('status', '==', status),
+      orderBy('joinedAt'),
+      orderBy(documentId()),
+      limit(GROUP_PAGE_SIZE),
+    );
+  }
 }
