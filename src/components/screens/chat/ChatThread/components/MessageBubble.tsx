@@ -1,0 +1,83 @@
+import {selectionAsync} from 'expo-haptics';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+import {LinkedText} from '@/components/blocks/LinkedText/LinkedText';
+import {Text} from '@/components/blocks/Text/Text';
+import {useFormatter} from '@/hooks/useFormatter';
+import {getAvatarColor} from '@/theme/identityColors';
+import type {ThreadMessage} from '../buildMessageRows';
+
+interface MessageBubbleProps {
+  message: ThreadMessage;
+  /** Shown in place of the message's body, unless that has been erased. */
+  text: string;
+  isOwn: boolean;
+  isFirstOfSequence: boolean;
+  onOpenMenu?: () => void;
+}
+
+export function MessageBubble({
+  message: {senderAlias, body, sentAt, status},
+  text,
+  isOwn,
+  isFirstOfSequence,
+  onOpenMenu,
+}: MessageBubbleProps): ReactElement {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const isErased = body === null;
+  const isFilled = isOwn && !isErased && status !== 'failed';
+  const senderName = isOwn ? t('chat.you') : (senderAlias ?? t('common.deletedMember'));
+  const content = isErased ? t('chat.erased') : text;
+  const time = status === 'sending' ? t('chat.sending') : formatter.formatTime(sentAt);
+  const bodyColor = isErased ? 'muted' : 'foreground';
+
+  function handleLongPress(): void {
+    void selectionAsync();
+    onOpenMenu?.();
+  }
+
+  return (
+    <Pressable
+      role="group"
+      aria-label={t('chat.messageLabel', {sender: senderName, content, time})}
+      accessibilityActions={onOpenMenu && [{name: 'openMenu', label: t('chat.menu.title')}]}
+      onAccessibilityAction={onOpenMenu}
+      onLongPress={onOpenMenu && handleLongPress}
+      className={twMerge(
+        'max-w-full rounded-card bg-card px-3.5 py-2.5',
+        isFilled && 'bg-primary',
+        status === 'failed' && 'bg-danger-tint',
+        isFirstOfSequence && (isOwn ? 'rounded-tr-md' : 'rounded-tl-md'),
+      )}
+    >
+      {!isOwn && isFirstOfSequence && (
+        <Text
+          variant="label"
+          color={senderAlias === null ? 'muted' : getAvatarColor(senderAlias)}
+          numberOfLines={1}
+          className="font-bold"
+        >
+          {senderName}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-end gap-x-2.5">
+        <LinkedText color={isFilled ? 'onPrimary' : bodyColor} className="max-w-full">
+          {content}
+        </LinkedText>
+        <Text
+          variant="caption"
+          color={isFilled ? 'onPrimary' : 'muted'}
+          className={twMerge(
+            'ml-auto text-[11px] leading-[16px]',
+            isFilled ? 'opacity-80' : 'opacity-100',
+          )}
+        >
+          {time}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
