@@ -18,11 +18,30 @@ export function getRemainingSeatCount(
   return offer.seats - offer.confirmedCount;
 }
 
+export function leavesBeforeStart(departAt: Date, startAt: Date): boolean {
+  return departAt < startAt;
+}
+
 export function getDepartAtError(departAt: Date, startAt: Date, now: Date): ValidationCode | null {
-  if (departAt >= startAt) {
+  if (!leavesBeforeStart(departAt, startAt)) {
     return 'departure_after_start';
   }
   return departAt <= now ? 'departure_in_past' : null;
+}
+
+export function getSeatCountError(seats: number, confirmedCount: number): ValidationCode | null {
+  return seats < confirmedCount ? 'seats_below_confirmed' : null;
+}
+
+type Departure = Pick<CarpoolOffer, 'departAt' | 'fromLabel' | 'fromLat' | 'fromLon'>;
+
+export function hasDepartureChanged(before: Departure, after: Departure): boolean {
+  return (
+    before.departAt.getTime() !== after.departAt.getTime() ||
+    before.fromLabel !== after.fromLabel ||
+    before.fromLat !== after.fromLat ||
+    before.fromLon !== after.fromLon
+  );
 }
 
 export function findDriverOffer({offers}: Carpool, userId: string): CarpoolOffer | null {

@@ -29,6 +29,7 @@ const notificationKindSchema = z.enum([
   'seatConfirmed',
   'seatDeclined',
   'seatCancelled',
+  'offerEdited',
   'offerCancelled',
   'offerNeedsCheck',
   'groupRequestReceived',

@@ -22,6 +22,7 @@ const ROUTING: Record<
   seatConfirmed: {category: 'carpool', destination: 'carpool'},
   seatDeclined: {category: 'carpool', destination: 'carpool'},
   seatCancelled: {category: 'carpool', destination: 'carpool'},
+  offerEdited: {category: 'carpool', destination: 'carpool'},
   offerCancelled: {category: 'carpool', destination: 'carpool'},
   offerNeedsCheck: {category: 'carpool', destination: 'carpool'},
   groupRequestReceived: {category: 'groups', destination: 'groupRequests'},

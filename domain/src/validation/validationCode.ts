@@ -32,6 +32,7 @@ export const VALIDATION_CODES = [
   'seats_out_of_range',
   'departure_after_start',
   'departure_in_past',
+  'seats_below_confirmed',
   'group_name_length',
   'query_too_long',
 ] as const;

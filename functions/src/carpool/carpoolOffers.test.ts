@@ -6,6 +6,7 @@ import {
   getSeatStatus,
   getStoredOffer,
   storeCarpool,
+  storeOffer,
   storeParticipant,
   storeSeat,
 } from '@tests/support/carpoolFixtures';
@@ -146,13 +147,38 @@ describe('updateCarpoolOffer', () => {
     });
   });
 
+  test.each([{departAt: '2027-03-04T05:15:00Z'}, {fromLabel: 'Seynod'}, {fromLat: 45.88}])(
+    'notifies the riders of this offer only after the change %j',
+    async (change) => {
+      const {activity, driver, rider, offerKey} = await storeCarpool({confirmedCount: 1});
+      const otherOffer = await storeOffer(activity);
+      await storeSeat(offerKey, rider, 'confirmed');
+      await storeSeat(otherOffer.offerKey, await storeParticipant(activity), 'requested');
+
+      await updateCarpoolOffer(dependencies, driver, {...offerKey, ...DEPARTURE, ...change});
+
+      expect(await listNotificationEvents()).toMatchObject([
+        {audience: {userIds: [rider.uid]}, content: {kind: 'offerEdited'}},
+      ]);
+    },
+  );
+
+  test('notifies nobody when only the number of seats changes', async () => {
+    const {driver, rider, offerKey} = await storeCarpool({confirmedCount: 1});
+    await storeSeat(offerKey, rider, 'confirmed');
+
+    await updateCarpoolOffer(dependencies, driver, {...offerKey, ...DEPARTURE, seats: 4});
+
+    expect(await listNotificationEvents()).toEqual([]);
+  });
+
   test('rejects seats below confirmedCount', async () => {
     const {driver, offerKey} = await storeCarpool({confirmedCount: 2});
 
     const result = updateCarpoolOffer(dependencies, driver, {...offerKey, ...DEPARTURE, seats: 1});
 
     await expect(result).rejects.toMatchObject({
-      details: {fieldErrors: {seats: 'maximum_below_accepted'}},
+      details: {fieldErrors: {seats: 'seats_below_confirmed'}},
     });
   });
 

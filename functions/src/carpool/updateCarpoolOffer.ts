@@ -1,10 +1,12 @@
 import type {CallableInput} from '@sillage/domain/callables/callables';
 import type {CarpoolOffer} from '@sillage/domain/carpool/carpool';
+import {getSeatCountError, hasDepartureChanged} from '@sillage/domain/carpool/carpoolRules';
 
 import type {Caller, Dependencies} from '../Dependencies';
 import {getCarpoolOffersRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
 import {createInputRefusal, createRefusal} from '../runtime/refusals';
+import {enqueueCarpoolNotification} from './carpoolEffects';
 import {assertCarpoolOpen, assertDriver, assertValidDeparture} from './carpoolGuards';
 import {readCarpoolContext} from './readCarpoolContext';
 
@@ -15,8 +17,9 @@ function assertOfferActive({id, status}: CarpoolOffer): void {
 }
 
 function assertSeatsCoverConfirmed(seats: number, {confirmedCount}: CarpoolOffer): void {
-  if (seats < confirmedCount) {
-    throw createInputRefusal({seats: 'maximum_below_accepted'});
+  const error = getSeatCountError(seats, confirmedCount);
+  if (error) {
+    throw createInputRefusal({seats: error});
   }
 }
 
@@ -28,7 +31,7 @@ export async function updateCarpoolOffer(
   const {activityId, offerId, ...fields} = input;
   const departAt = new Date(input.departAt);
   await runTransaction(async (transaction) => {
-    const {activity, offer} = await readCarpoolContext(transaction, caller.uid, input);
+    const {activity, carpool, offer} = await readCarpoolContext(transaction, caller.uid, input);
     assertDriver(offer, caller.uid);
     assertCarpoolOpen(activity, clock.getNow());
     assertOfferActive(offer);
@@ -36,5 +39,11 @@ export async function updateCarpoolOffer(
     assertSeatsCoverConfirmed(input.seats, offer);
 
     transaction.update(getCarpoolOffersRef(activityId).doc(offerId), {...fields, departAt});
+    if (hasDepartureChanged(offer, {...fields, departAt})) {
+      const riderIds = carpool.seats
+        .filter((seat) => seat.offerId === offerId)
+        .map(({userId}) => userId);
+      enqueueCarpoolNotification(transaction, activity, 'offerEdited', riderIds);
+    }
   });
 }

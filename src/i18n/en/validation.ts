@@ -31,6 +31,7 @@ export const validation: Record<ValidationCode, string> = {
   outside_coverage: 'Choose a place in France, overseas departments included.',
   message_too_long: 'Use at most {{messageMaxLength, number}} characters.',
   seats_out_of_range: 'Offer 1 to {{carpoolSeatMaxCount, number}} seats.',
+  seats_below_confirmed: 'Keep a seat for each passenger that you’ve already confirmed.',
   departure_after_start: 'Leave before the activity starts.',
   departure_in_past: 'This departure time has already passed.',
   group_name_length:

@@ -33,6 +33,7 @@ export const validation: typeof english = {
   outside_coverage: 'Choisis un lieu en France, départements d’outre-mer compris.',
   message_too_long: '{{messageMaxLength, number}} caractères maximum.',
   seats_out_of_range: 'Propose entre 1 et {{carpoolSeatMaxCount, number}} places.',
+  seats_below_confirmed: 'Garde une place pour chaque passager déjà confirmé.',
   departure_after_start: 'Le départ doit avoir lieu avant le début de l’activité.',
   departure_in_past: 'Cette heure de départ est déjà passée.',
   group_name_length:

@@ -16,6 +16,7 @@ export const en: NotificationDictionary = {
     seatConfirmed: 'Your carpool seat is confirmed.',
     seatDeclined: 'Your seat request was declined.',
     seatCancelled: 'A rider no longer needs a seat in your car.',
+    offerEdited: 'Your carpool now leaves at another time or from another place.',
     offerCancelled: 'Your carpool is cancelled. Look for another ride.',
     offerNeedsCheck: 'The time or the meeting point changed. Check your carpool offer.',
     groupRequestReceived: 'Someone asked to join your group.',

@@ -17,6 +17,7 @@ export const fr: NotificationDictionary = {
     seatConfirmed: 'Ta place de covoiturage est confirmée.',
     seatDeclined: 'Ta demande de place a été refusée.',
     seatCancelled: 'Une personne n’a plus besoin de place dans ta voiture.',
+    offerEdited: 'L’heure ou le lieu de départ de ton covoiturage a changé.',
     offerCancelled: 'Ton covoiturage est annulé. Cherche un autre trajet.',
     offerNeedsCheck: 'L’horaire ou le point de rendez-vous a changé. Vérifie ton covoiturage.',
     groupRequestReceived: 'Quelqu’un demande à rejoindre ton groupe.',
