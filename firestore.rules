@@ -186,6 +186,10 @@ service cloud.firestore {
       allow list: if isOwner(resource.data.userId);
     }
 
+    match /{path=**}/seats/{userId} {
+      allow list: if isOwner(resource.data.userId);
+    }
+
     // ---- Activities
 
     match /activities/{activityId} {

@@ -113,6 +113,15 @@ test.each(['private', 'messages', 'carpoolOffers', 'seats', 'participations'])(
   (collectionId) => expectAllowedOnlyFor([], listCollectionGroup(collectionId)),
 );
 
+test('only the rider lists the seats collection group by userId', () =>
+  expectAllowedOnlyFor(
+    ['accepted'],
+    listCollectionGroup('seats', where('userId', '==', 'accepted')),
+  ));
+
+test('nobody lists the seats collection group by activityId', () =>
+  expectAllowedOnlyFor([], listCollectionGroup('seats', where('activityId', '==', 'public'))));
+
 describe('participations', () => {
   const path = 'activities/public/participations';
 
