@@ -71,7 +71,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', {icon: getImagePath('notification-icon'), color: BRAND_COLOR}],
+    [
+      'expo-notifications',
+      {icon: getImagePath('notification-icon'), color: BRAND_COLOR, defaultChannel: 'default'},
+    ],
     [
       'expo-splash-screen',
       {image: getImagePath('splash-icon'), imageWidth: 180, backgroundColor: BRAND_COLOR},

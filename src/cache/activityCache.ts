@@ -1,4 +1,4 @@
-import type {QueryClient} from '@tanstack/react-query';
+import type {Query, QueryClient, QueryKey} from '@tanstack/react-query';
 import {getActivityDetailsKey, getMessagesKey, getParticipantsKey} from './queryKeys';
 
 const ACTIVITY_LIST_NAMES = [
@@ -25,5 +25,30 @@ export function erasePrivateActivityData(queryClient: QueryClient, activityId: s
   ];
   for (const queryKey of queryKeys) {
     void queryClient.resetQueries({queryKey});
+  }
+}
+
+function isUnwatched(query: Query | undefined): boolean {
+  return !query || query.getObserversCount() === 0;
+}
+
+/** Leaves a query that a screen is watching alone: its listener's data may be newer. */
+export function setUnwatchedData(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  data: unknown,
+): void {
+  if (isUnwatched(queryClient.getQueryCache().find({queryKey}))) {
+    queryClient.setQueryData(queryKey, data);
+  }
+}
+
+/** Erases the private data of every thread that is neither on screen nor in `keptActivityIds`. */
+export function prunePrivateData(queryClient: QueryClient, keptActivityIds: Set<string>): void {
+  for (const queryName of ['activityDetails', 'participants', 'messages']) {
+    queryClient.removeQueries({
+      queryKey: [queryName],
+      predicate: (query) => isUnwatched(query) && !keptActivityIds.has(String(query.queryKey[1])),
+    });
   }
 }

@@ -22,6 +22,7 @@ import {PremiumScreen} from '@/components/screens/premium/PremiumScreen/PremiumS
 import {RequestsScreen} from '@/components/screens/activity/RequestsScreen/RequestsScreen';
 import {SettingsScreen} from '@/components/screens/settings/SettingsScreen/SettingsScreen';
 import {TermsScreen} from '@/components/screens/legal/TermsScreen/TermsScreen';
+import {useActivitySync} from '@/hooks/useActivitySync';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useEntitlementSync} from '@/hooks/useEntitlementSync';
 import {useLocaleSync} from '@/hooks/useLocaleSync';
@@ -34,6 +35,7 @@ import {TabNavigator} from './TabNavigator';
 export function MemberNavigator(): ReactElement {
   const {linkService} = useDependencies();
   const linking = useMemo(() => createLinking(linkService), [linkService]);
+  useActivitySync();
   useLocaleSync();
   usePushRegistration();
   useEntitlementSync();

@@ -4,10 +4,13 @@ import {SignInCodeScreen} from '@/components/screens/auth/SignInCodeScreen/SignI
 import {SignInEmailScreen} from '@/components/screens/auth/SignInEmailScreen/SignInEmailScreen';
 import {TermsScreen} from '@/components/screens/legal/TermsScreen/TermsScreen';
 import {WelcomeScreen} from '@/components/screens/auth/WelcomeScreen/WelcomeScreen';
+import {usePushTokenDeletion} from '@/hooks/usePushTokenDeletion';
 import {NavigationRoot} from './NavigationRoot';
 import {HEADERLESS_OPTIONS, Stack, STACK_OPTIONS} from './stack';
 
 export function SignInNavigator(): ReactElement {
+  usePushTokenDeletion();
+
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>

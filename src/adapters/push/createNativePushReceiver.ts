@@ -1,5 +1,6 @@
 import {type PushToken, pushTokenSchema} from '@sillage/domain/notifications/pushToken';
 import * as Notifications from 'expo-notifications';
+import {Platform} from 'react-native';
 import {toPermissionStatus} from '../toPermissionStatus';
 import type {PushReceiver} from './PushReceiver';
 
@@ -16,6 +17,14 @@ export function createNativePushReceiver(): PushReceiver {
       shouldSetBadge: false,
     }),
   });
+
+  if (Platform.OS === 'android') {
+    // Android 13 shows the permission prompt only once a channel exists. app.config.ts names its id.
+    void Notifications.setNotificationChannelAsync('default', {
+      name: 'Sillage',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
 
   return {
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),

@@ -26,6 +26,8 @@ type FormatDate = (date: Date, timeZone?: string) => string;
 export interface DateFormatter {
   /** `07:00` */
   formatTime: FormatDate;
+  /** `07:00`, naming the zone when its offset differs from the device's */
+  formatZonedTime: FormatDate;
   /** `Tomorrow`, `Sat` within a week, then `Sat 23 Jan` */
   formatDay: FormatDate;
   /** `Tomorrow`, or `Saturday 16 January` */
@@ -141,6 +143,7 @@ export function createDateFormatter({
 
   return {
     formatTime,
+    formatZonedTime: (date, timeZone) => appendTimeZone(formatTime(date, timeZone), date, timeZone),
     formatDay,
     formatDayHeading,
     formatFullDate,
