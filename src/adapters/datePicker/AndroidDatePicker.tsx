@@ -27,6 +27,7 @@ export function AndroidDatePicker({
         is24Hour: true,
         onValueChange: (_event, selectedTime) => confirmValue(selectedTime),
         onDismiss: onClose,
+        onError: onClose,
       });
     }
 
@@ -39,6 +40,7 @@ export function AndroidDatePicker({
       onValueChange: (_event, selectedDate) =>
         mode === 'datetime' ? openTimeDialog(selectedDate) : confirmValue(selectedDate),
       onDismiss: onClose,
+      onError: onClose,
     });
   });
 

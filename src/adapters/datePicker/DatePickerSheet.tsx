@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
@@ -12,13 +13,26 @@ interface DatePickerSheetProps extends DatePickerProps {
 export function DatePickerSheet({
   isOpen,
   title,
+  mode,
   value,
+  minimumDate,
+  maximumDate,
   onConfirm,
   onClose,
   renderInput,
 }: DatePickerSheetProps): ReactElement {
   const {t} = useTranslation();
   const [draft, setDraft] = useState<Date | null>(null);
+  // iOS shows the nearest allowed date for an out-of-range value, without reporting a change.
+  const shownValue =
+    draft ??
+    new Date(
+      clamp(
+        value.getTime(),
+        minimumDate?.getTime() ?? -Infinity,
+        maximumDate?.getTime() ?? Infinity,
+      ),
+    );
 
   function handleClose(): void {
     setDraft(null);
@@ -26,7 +40,7 @@ export function DatePickerSheet({
   }
 
   function handleDone(): void {
-    onConfirm(draft ?? value);
+    onConfirm(shownValue);
     handleClose();
   }
 
@@ -35,9 +49,11 @@ export function DatePickerSheet({
       isOpen={isOpen}
       title={title}
       onClose={handleClose}
+      // The date and time wheels handle vertical drags themselves.
+      isScrollable={mode === 'date'}
       footer={<Button label={t('common.done')} onPress={handleDone} />}
     >
-      {renderInput(draft ?? value, setDraft)}
+      {renderInput(shownValue, setDraft)}
     </Sheet>
   );
 }

@@ -1,1 +1,120 @@
-export const activityForm = {};
+export const activityForm = {
+  create: {
+    title: 'Propose an activity',
+    submit: 'Publish',
+    success_one: 'Your activity is published.',
+    success_other: 'Your {{count}} activities are published.',
+    freeLimit: 'A free account holds {{maxCount}} open activities at most. Go Premium to publish.',
+  },
+  edit: {
+    title: 'Edit the activity',
+    success: 'Changes saved.',
+    notice_one: 'The member you accepted will be told about this change.',
+    notice_other: 'The {{count}} members you accepted will be told about this change.',
+    locked: 'This can’t be edited',
+  },
+  teamTraining: {
+    title: 'Team training',
+    defaultTitle: 'Training: {{race}}',
+    post: {
+      title: 'Tell your team?',
+      message: 'The training will appear in the race’s chat, sent under your name.',
+      confirm: 'Post in the chat',
+      cancel: 'Not now',
+    },
+  },
+  notFound: 'Activity not found',
+  sport: {
+    label: 'Sport',
+    other: 'Other sport',
+    name: 'Name of the sport',
+    placeholder: 'Nordic walking, gravel…',
+    locomotion: 'On foot or on wheels',
+    foot: 'On foot',
+    wheels: 'On wheels',
+  },
+  type: 'Type of activity',
+  title: {
+    label: 'Title',
+    placeholders: {
+      outing: 'Sunrise loop by the lake',
+      training: 'Tuesday intervals',
+      race: 'A team for the marathon',
+    },
+  },
+  race: {
+    name: 'Official race name',
+    link: 'Race link (optional)',
+    linkHint: 'The official site, or how to register.',
+  },
+  start: 'Start',
+  meetingPoint: {
+    label: 'Meeting point',
+    choose: 'Choose a meeting point',
+    privacy: 'Exact point hidden until you accept',
+    locating: 'Finding your position…',
+    currentLocation: 'Use my current location',
+    dropPin: 'Drop a pin on the map',
+    movePin: 'Move the pin on the map',
+    approximate: 'This pin is approximate. Place it on the map.',
+    name: 'Where exactly?',
+    nameHint: 'Add a landmark, such as “by the water fountain”.',
+  },
+  distance: 'Distance',
+  duration: 'Duration',
+  estimatedDuration: 'Estimated duration',
+  pace: 'Pace',
+  plan: {
+    title: 'Session plan',
+    subtitle: 'Warm-up, intervals, cool-down',
+    warmUp: 'Warm-up',
+    coolDown: 'Cool-down',
+    set: 'Set {{number}}',
+    repeatCount: 'Repeats',
+    effort: 'Effort',
+    unit: 'Effort unit',
+    recovery: 'Recovery',
+    addSet: 'Add a set',
+    removeSet: 'Remove set {{number}}',
+  },
+  level: 'Level',
+  participants: {
+    minParticipants: 'Minimum people',
+    maxParticipants: 'Maximum people',
+    hint: 'You count as one.',
+  },
+  interests: {
+    label: 'Shared interests',
+    other: 'Another interest',
+    add: 'Add this interest',
+  },
+  notes: {
+    label: 'Notes (optional)',
+    placeholder: 'Route, elevation, what to bring…',
+    hints: {
+      public:
+        'The title and notes are public. Leave out your name, number and exact meeting point.',
+      members:
+        'The whole group can read the title and notes. Leave out your number and exact meeting point.',
+    },
+  },
+  group: {
+    label: 'Group',
+    none: 'No group',
+    visibility: 'Who can see it',
+    public: 'Public',
+    anonymity:
+      'The activity shows the group’s name, never yours. Fellow members may still guess who posted it.',
+  },
+  repeat: {
+    title: 'Repeat weekly',
+    hint: 'Same day and time, up to {{maxCount}} weeks',
+    count: 'Number of weeks',
+    summary_one: '{{count}} activity: {{date}}',
+    summary_other: '{{count}} activities. Last one: {{date}}',
+    independence: 'Each one can be edited or cancelled on its own.',
+    freeLimit: 'Each one counts toward the {{maxCount}} open activities of a free account.',
+    locked:
+      'Your last attempt may have gone through, so the group and the repeat can’t change now.',
+  },
+};

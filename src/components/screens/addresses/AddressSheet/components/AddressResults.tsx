@@ -20,7 +20,7 @@ interface AddressResultsProps {
 export function AddressResults({search, isOnline, onSelect}: AddressResultsProps): ReactElement {
   const {t} = useTranslation();
   const {formatFieldError} = useFormatter();
-  const {results, isSearching, isTooLong, error, refetch} = search;
+  const {results, isSearching, isTooLong, isCoordinates, error, refetch} = search;
 
   if (isTooLong) {
     return <FieldError message={formatFieldError('query_too_long')} />;
@@ -43,8 +43,8 @@ export function AddressResults({search, isOnline, onSelect}: AddressResultsProps
       <EmptyState
         isInline
         icon="map-search-outline"
-        title={t('addresses.empty.title')}
-        message={t('addresses.empty.message')}
+        title={t(isCoordinates ? 'addresses.outsideCoverage' : 'addresses.empty.title')}
+        message={t(isCoordinates ? 'validation.outside_coverage' : 'addresses.empty.message')}
       />
     );
   }

@@ -23,8 +23,7 @@ interface AddressRowProps {
 
 export function AddressRow({result, onPress}: AddressRowProps): ReactElement {
   const {t} = useTranslation();
-  const {label, commune, context, precision} = result;
-  const contextLine = compact([!label.includes(commune) && commune, context]).join(' · ');
+  const {label, commune, context: contextLine = commune, precision} = result;
   const approximateLabel = isApproximate(precision) ? t('addresses.approximate') : null;
 
   return (

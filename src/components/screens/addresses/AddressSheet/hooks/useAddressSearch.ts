@@ -1,4 +1,5 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
+import {parseCoordinates} from '@sillage/domain/addresses/parseCoordinates';
 import type {Point} from '@sillage/domain/geo/point';
 import {LIMITS} from '@sillage/domain/limits';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
@@ -12,6 +13,7 @@ export interface AddressSearch {
   results: AddressResult[] | undefined;
   isSearching: boolean;
   isTooLong: boolean;
+  isCoordinates: boolean;
   error: Error | null;
   refetch: () => unknown;
 }
@@ -37,5 +39,12 @@ export function useAddressSearch(query: string, referencePoint: Point | null): A
   });
   const isSearching = query !== '' && !isTooLong && (isDebouncing || isFetching);
 
-  return {results: data, isSearching, isTooLong, error: isSearching ? null : error, refetch};
+  return {
+    results: data,
+    isSearching,
+    isTooLong,
+    isCoordinates: !isTooLong && parseCoordinates(query) !== null,
+    error: isSearching ? null : error,
+    refetch,
+  };
 }

@@ -1,0 +1,60 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {LIMITS} from '@sillage/domain/limits';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@/components/blocks/Banner/Banner';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {usePushPrompt} from '@/hooks/usePushPrompt';
+import {ActivityForm} from '../../ActivityForm/ActivityForm';
+import {useActivityForm} from '../../ActivityForm/hooks/useActivityForm';
+import type {ActivityFormValues} from '../../values/ActivityFormValues';
+import type {DefaultsContext} from '../../values/defaultValues';
+import {usePublication} from '../hooks/usePublication';
+
+interface CreateActivityFormProps {
+  buildValues: (context: DefaultsContext) => ActivityFormValues;
+  /** The detail screen opens once it resolves. */
+  onPublished?: (activityId: string) => Promise<void>;
+}
+
+export function CreateActivityForm({
+  buildValues,
+  onPublished,
+}: CreateActivityFormProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const promptForPush = usePushPrompt();
+  const form = useActivityForm(buildValues, null);
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  async function handlePublished(activityId: string): Promise<void> {
+    markSaved();
+    await onPublished?.(activityId);
+    // The member may have closed the form while it was publishing.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('ActivityDetail', {activityId}));
+      promptForPush();
+    }
+  }
+
+  const {publish, isRetry, isLimitReached, openPremium} = usePublication(form, handlePublished);
+
+  return (
+    <ActivityForm
+      form={form}
+      mode={isRetry ? 'retry' : 'create'}
+      submitLabel={t('activityForm.create.submit')}
+      save={publish}
+      notice={
+        isLimitReached && (
+          <Banner
+            tone="warning"
+            icon="star-four-points"
+            message={t('activityForm.create.freeLimit', {maxCount: LIMITS.freeOpenActivityCount})}
+            onPress={openPremium}
+          />
+        )
+      }
+    />
+  );
+}
