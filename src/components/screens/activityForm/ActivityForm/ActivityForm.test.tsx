@@ -1,6 +1,10 @@
 import {tz, TZDate} from '@date-fns/tz';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {createActivityScenario, joinActivity, proposeActivity} from '@tests/support/app/activityActions';
+import {
+  createActivityScenario,
+  joinActivity,
+  proposeActivity,
+} from '@tests/support/app/activityActions';
 import {
   chooseMeetingPoint,
   chooseStart,
@@ -30,7 +34,11 @@ async function renderCreateForm(device = createFakeDevice()) {
 
 async function listActivities({firebase, uid}: TestMember) {
   const {docs} = await getDocs(
-    query(collectionGroup(firebase.firestore, 'participations'), where('userId', '==', uid), limit(20)),
+    query(
+      collectionGroup(firebase.firestore, 'participations'),
+      where('userId', '==', uid),
+      limit(20),
+    ),
   );
   return Promise.all(docs.map(({ref}) => readDocument(`activities/${ref.parent.parent?.id}`)));
 }
