@@ -84,6 +84,7 @@ export class AddressSearch {
     const minScore = (candidates[0]?.score ?? 0) - MAX_SCORE_GAP;
     const results = candidates
       .filter(({score}) => score >= minScore)
+      .slice(0, 2 * MAX_RESULT_COUNT)
       .map((candidate) =>
         'street' in candidate
           ? toStreetResult(candidate, query)
@@ -96,7 +97,11 @@ export class AddressSearch {
     query: Query,
     localities: LocalityCandidate[],
   ): StreetCandidate[] {
-    return uniqBy(localities, ({locality}) => locality.commune)
+    const exactMatches = localities.filter(({match}) => match.isExact);
+    return uniqBy(
+      [...selectLocalities(localities), ...exactMatches],
+      ({locality}) => locality.commune,
+    )
       .slice(0, NAMED_COMMUNE_COUNT)
       .filter(({locality}) => locality.commune.hasStreets)
       .flatMap(({locality, match, score, isInStreetName}) => {

@@ -1,7 +1,8 @@
 import {splitWords} from '@sillage/domain/addresses/splitWords';
+import {compact, memoize} from 'es-toolkit';
 import SearchableMap from 'minisearch/SearchableMap';
 
-import {matchName, type NameMatch, type TermHit, type TermHits} from './matchName';
+import {matchName, type NameMatch, type TermHit} from './matchName';
 import type {QueryWord} from './parseQuery';
 import {isDistinctive, isStopWord} from './vocabulary';
 
@@ -12,7 +13,7 @@ const MIN_PREFIX_LENGTH = 2;
 const MIN_TYPO_LENGTH = 3;
 
 /** Bounds the cost of a word that starts thousands of names, such as "sa". */
-const MAX_ENTRIES_PER_WORD = 600;
+const MAX_ENTRIES_PER_WORD = 200;
 
 interface Entry<Item> {
   item: Item;
@@ -29,6 +30,32 @@ function listTranspositions(word: string): string[] {
   );
 }
 
+/** Starts from `[entry]`: most terms have one entry, and a first `push` reserves room for 17. */
+function addEntry<Value>(
+  entriesByTerm: Map<string, Value[]> | SearchableMap<Value[]>,
+  term: string,
+  entry: Value,
+): void {
+  const entries = entriesByTerm.get(term);
+  if (entries) {
+    entries.push(entry);
+  } else {
+    entriesByTerm.set(term, [entry]);
+  }
+}
+
+function isNumber({text}: QueryWord): boolean {
+  return /^\d/.test(text);
+}
+
+/** The words to look up. "rue" and "de" are in too many names, unless there is nothing else. */
+function selectKeyWords(words: QueryWord[]): QueryWord[] {
+  const isRare = ({text, startsStreetName}: QueryWord) =>
+    startsStreetName || (isDistinctive(text) && text.length >= MIN_PREFIX_LENGTH);
+  const isUsed = words.some(isRare) ? isRare : ({text}: QueryWord) => !isStopWord(text);
+  return words.filter((word) => isUsed(word) || word.isLast);
+}
+
 /** Finds the names that share words with a query, allowing one typo a word and a last prefix. */
 export class NameIndex<Item> {
   private readonly entriesByWord = new SearchableMap<Entry<Item>[]>();
@@ -40,71 +67,70 @@ export class NameIndex<Item> {
     items.forEach((item, rank) => {
       const entry = {item, words: splitWords(getName(item)), rank};
       entry.words.forEach((word, index) => {
-        this.entriesByWord.fetch(word, () => []).push(entry);
+        addEntry(this.entriesByWord, word, entry);
         const nextWord = entry.words[index + 1];
         if (nextWord) {
-          const entries = this.entriesByJoinedPair.get(word + nextWord) ?? [];
-          entries.push(entry);
-          this.entriesByJoinedPair.set(word + nextWord, entries);
+          addEntry(this.entriesByJoinedPair, word + nextWord, entry);
         }
       });
     });
   }
 
   findMatches(queryWords: QueryWord[]): {item: Item; match: NameMatch}[] {
-    const hits: TermHits = new Map();
-    const candidates = new Set<Entry<Item>>();
-    const hasDistinctiveWord = queryWords.some(({text}) => isDistinctive(text));
-
-    queryWords.forEach((word, index) => {
-      const termHits = this.findTermHits(word, queryWords[index + 1]);
-      for (const [term, hit] of termHits) {
-        hits.set(term, [...(hits.get(term) ?? []), hit]);
-      }
-      const terms = [...termHits.keys()].filter(
-        (term) => isDistinctive(term) || word.startsStreetName || !hasDistinctiveWord,
-      );
-      const exactTerms = terms.filter((term) => term === word.text);
-      for (const entry of [...this.listEntries(exactTerms), ...this.listEntries(terms)]) {
-        candidates.add(entry);
-      }
+    const hitsByWord = queryWords.map((word, index) =>
+      this.findTermHits(word, queryWords[index + 1]),
+    );
+    const unfinishedWord = queryWords.find((word) => word.isLast && !isNumber(word));
+    const listHits = memoize((term: string): TermHit[] => {
+      const hits = compact(hitsByWord.map((hitsByTerm) => hitsByTerm.get(term)));
+      return unfinishedWord && term.startsWith(unfinishedWord.text)
+        ? [...hits, {quality: PREFIX_QUALITY, words: [unfinishedWord]}]
+        : hits;
     });
+
+    const keyWords = selectKeyWords(queryWords);
+    const candidates = new Set(
+      keyWords.flatMap((word) => {
+        const similarTerms = [
+          ...(hitsByWord[queryWords.indexOf(word)]?.keys() ?? []),
+          ...(word === unfinishedWord ? this.listCompletions(word) : []),
+        ];
+        return [...this.listEntries([word.text]), ...this.listEntries(similarTerms)];
+      }),
+    );
     return [...candidates].flatMap(({item, words}) => {
-      const match = matchName(words, hits);
+      const match = matchName(words, listHits);
       return match.matchedWords.length > 0 ? [{item, match}] : [];
     });
   }
 
-  /** The indexed terms that `word` can stand for. A better hit overwrites a worse one. */
+  /** The terms that `word` can stand for, completions aside. A better hit overwrites a worse one. */
   private findTermHits(word: QueryWord, nextWord: QueryWord | undefined): Map<string, TermHit> {
     const hits = new Map<string, TermHit>();
-    const addHits = (terms: Iterable<string>, quality: number, words = [word]) => {
-      for (const term of terms) {
-        hits.set(term, {quality, words});
+    if (!isNumber(word) && isDistinctive(word.text) && word.text.length >= MIN_TYPO_LENGTH) {
+      const terms = [
+        ...this.entriesByWord.fuzzyGet(word.text, 1).keys(),
+        ...listTranspositions(word.text),
+      ];
+      terms.forEach((term) => hits.set(term, {quality: TYPO_QUALITY, words: [word]}));
+    }
+    if (nextWord && !(isStopWord(word.text) && isStopWord(nextWord.text))) {
+      const joinedTerm = word.text + nextWord.text;
+      if (this.entriesByWord.has(joinedTerm)) {
+        hits.set(joinedTerm, {quality: RESPACED_QUALITY, words: [word, nextWord]});
       }
-    };
-    const isNumber = /^\d/.test(word.text);
-    if (!isNumber && isDistinctive(word.text) && word.text.length >= MIN_TYPO_LENGTH) {
-      addHits(this.entriesByWord.fuzzyGet(word.text, 1).keys(), TYPO_QUALITY);
-      addHits(listTranspositions(word.text), TYPO_QUALITY);
     }
-    if (!isNumber && word.isLast && (word.index > 0 || word.text.length >= MIN_PREFIX_LENGTH)) {
-      addHits(this.entriesByWord.atPrefix(word.text).keys(), PREFIX_QUALITY);
-    }
-    const isArticlePair = isStopWord(word.text) && isStopWord(nextWord?.text ?? '');
-    if (nextWord && !isArticlePair && this.entriesByWord.has(word.text + nextWord.text)) {
-      addHits([word.text + nextWord.text], RESPACED_QUALITY, [word, nextWord]);
-    }
-    addHits([word.text], 1);
-    return hits;
+    return hits.set(word.text, {quality: 1, words: [word]});
+  }
+
+  private listCompletions({text}: QueryWord): Iterable<string> {
+    return text.length >= MIN_PREFIX_LENGTH ? this.entriesByWord.atPrefix(text).keys() : [];
   }
 
   private listEntries(terms: string[]): Entry<Item>[] {
     return terms
-      .flatMap((term) => [
-        ...(this.entriesByWord.get(term) ?? []),
-        ...(this.entriesByJoinedPair.get(term) ?? []),
-      ])
+      .flatMap((term) => [this.entriesByWord.get(term), this.entriesByJoinedPair.get(term)])
+      .flatMap((entries) => entries?.slice(0, MAX_ENTRIES_PER_WORD) ?? [])
       .sort((first, second) => first.rank - second.rank)
       .slice(0, MAX_ENTRIES_PER_WORD);
   }

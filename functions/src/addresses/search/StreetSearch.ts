@@ -10,7 +10,7 @@ import {NameIndex} from './NameIndex';
 import type {Query, QueryWord} from './parseQuery';
 import {COUNTRY_WORD, isDistinctive, isStopWord, isStreetType} from './vocabulary';
 
-const MAX_LOADED_COMMUNE_COUNT = 24;
+const MAX_LOADED_COMMUNE_COUNT = 16;
 /** A shorter word is more likely an initial or a misspelt "rue" than part of a name. */
 const MIN_NAME_WORD_LENGTH = 3;
 

@@ -16,7 +16,7 @@ export interface TermHit {
   quality: number;
 }
 
-export type TermHits = Map<string, TermHit[]>;
+type HitLister = (term: string) => TermHit[];
 
 export interface NameMatch {
   score: number;
@@ -33,16 +33,14 @@ export interface NameMatch {
 }
 
 /** Assigns query words to the words of a name, from the end, where an address has its commune. */
-function alignWords(nameWords: string[], hits: TermHits): (TermHit | undefined)[] {
+function alignWords(nameWords: string[], listHits: HitLister): (TermHit | undefined)[] {
   const alignment: (TermHit | undefined)[] = nameWords.map(() => undefined);
   const usedWords = new Set<QueryWord>();
   let nextIndex = Infinity;
 
   function findBestHit(term: string): TermHit | undefined {
-    const freeHits = hits
-      .get(term)
-      ?.filter(({words}) => !words.some((word) => usedWords.has(word)));
-    return maxBy(freeHits ?? [], (hit) => {
+    const freeHits = listHits(term).filter(({words}) => !words.some((word) => usedWords.has(word)));
+    return maxBy(freeHits, (hit) => {
       const lastIndex = hit.words.at(-1)?.index ?? 0;
       // Among equal hits, takes the closest one before the word that was assigned last.
       return hit.quality + (lastIndex < nextIndex ? lastIndex * TIE_BREAK_SCALE : 0);
@@ -89,8 +87,8 @@ function countOrderBreaks(matchedWords: QueryWord[]): number {
   }).length;
 }
 
-export function matchName(nameWords: string[], hits: TermHits): NameMatch {
-  const alignment = dropStrayArticles(nameWords, alignWords(nameWords, hits));
+export function matchName(nameWords: string[], listHits: HitLister): NameMatch {
+  const alignment = dropStrayArticles(nameWords, alignWords(nameWords, listHits));
   const alignedWords = nameWords.map((word, position) => ({word, hit: alignment[position]}));
   const distinctiveWords = alignedWords.filter(({word}) => isDistinctive(word));
   const usedHits = [...new Set(alignment)].filter((hit) => hit !== undefined);
