@@ -1,0 +1,104 @@
+import {FlashList} from '@shopify/flash-list';
+import {getDayStart} from '@sillage/domain/discover/dateFilter';
+import {type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
+import {useColors} from '@/hooks/useColors';
+import {useFormatter} from '@/hooks/useFormatter';
+import type {ActivityList} from '../../hooks/useActivityList';
+import {groupByDay, type ListItem} from '../../utils/groupByDay';
+import type {ResultsProps} from '../discoverProps';
+import {FranceSummary} from '../FranceSummary';
+import {QueryErrorBanner} from '../QueryErrorBanner';
+import {ResultCard} from '../ResultCard';
+import {ListFooter} from './ListFooter';
+import {ListPlaceholder} from './ListPlaceholder';
+import {LocationNotice} from './LocationNotice';
+
+/** The bottom padding clears the Map button. */
+const CONTENT_STYLE = {paddingHorizontal: 16, paddingBottom: 72};
+
+// Anchoring would hide a sooner activity that a refresh inserts above the first card.
+const SCROLL_ANCHORING = {disabled: true};
+
+export function ResultList({
+  list,
+  discover,
+  countsQuery,
+  onOpenSheet,
+}: ResultsProps & {list: ActivityList}): ReactElement {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const formatter = useFormatter();
+  const {query, activities} = list;
+  const {timeZone, referencePoint} = discover;
+  const items = useMemo(() => groupByDay(activities, timeZone), [activities, timeZone]);
+
+  function handleEndReached(): void {
+    if (list.isPagingAutomatic && query.hasNextPage) {
+      void query.fetchNextPage({cancelRefetch: false});
+    }
+  }
+
+  function renderItem({item}: {item: ListItem}): ReactElement {
+    return item.type === 'day' ? (
+      <SectionTitle
+        size="large"
+        title={formatter.formatDayHeading(getDayStart(item.key, timeZone), timeZone)}
+        className="pb-3 pt-2"
+      />
+    ) : (
+      <View className="pb-3">
+        <ResultCard activity={item.activity} referencePoint={referencePoint} />
+      </View>
+    );
+  }
+
+  const header = (
+    <View className="gap-2 pb-1 pt-2">
+      {query.isRefetchError && <QueryErrorBanner query={query} />}
+      <LocationNotice discover={discover} onOpenSheet={onOpenSheet} />
+      {discover.area.kind === 'france' && (
+        <FranceSummary
+          discover={discover}
+          countsQuery={countsQuery}
+          action={
+            <Button
+              variant="secondary"
+              size="medium"
+              label={t('discover.regions.title')}
+              onPress={() => onOpenSheet('regions')}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({key}) => key}
+      getItemType={({type}) => type}
+      renderItem={renderItem}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ListPlaceholder discover={discover} query={query} />}
+      ListFooterComponent={items.length > 0 ? <ListFooter list={list} /> : null}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={() => void list.refreshList()}
+          tintColor={colors.muted}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type {Activity} from '@sillage/domain/activities/activity';
+import {hasStarted} from '@sillage/domain/activities/schedule';
+import type {ActivitySearch} from '@sillage/domain/discover/activitySearch';
+import {
+  type ActivityCursor,
+  type ActivityPage,
+  isPageCapped,
+  LIST_PAGING,
+} from '@sillage/domain/discover/paging';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {uniqBy} from 'es-toolkit';
+import {useMemo, useState} from 'react';
+import {useDependencies} from '@/hooks/useDependencies';
+import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {useSearchKey} from './useSearchKey';
+
+export type ActivityPages = InfiniteData<ActivityPage>;
+
+export interface ActivityList {
+  query: UseInfiniteQueryResult<ActivityPages>;
+  activities: Activity[];
+  /** False after a capped or failed page: the member then asks for the next one. */
+  isPagingAutomatic: boolean;
+  isRefreshing: boolean;
+  refreshList: () => Promise<void>;
+}
+
+/** An activity that was rescheduled between two reads can be in two pages. */
+export function listUpcomingActivities(pages: ActivityPage[], now: Date): Activity[] {
+  const activities = pages.flatMap(({items}) => items);
+  return uniqBy(activities, ({id}) => id).filter((activity) => !hasStarted(activity, now));
+}
+
+export function useActivityList(search: ActivitySearch, now: Date): ActivityList {
+  const {discoverService, clock} = useDependencies();
+  const queryClient = useQueryClient();
+  const checkOnline = useOnlineGuard();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const queryKey = useSearchKey('discoverList', search);
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({pageParam: cursor}) =>
+      discoverService.fetchPage({search, now: clock.getNow(), cursor, policy: LIST_PAGING}),
+    initialPageParam: null as ActivityCursor | null,
+    getNextPageParam: ({nextCursor}) => nextCursor,
+  });
+
+  const pages = query.data?.pages;
+  const lastPage = pages?.at(-1);
+  const activities = useMemo(() => listUpcomingActivities(pages ?? [], now), [pages, now]);
+
+  async function refreshList(): Promise<void> {
+    if (!checkOnline()) {
+      return;
+    }
+    setIsRefreshing(true);
+    // A refetch reads every loaded page again, and only the first is in view.
+    queryClient.setQueryData<ActivityPages>(
+      queryKey,
+      (data) => data && {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)},
+      {updatedAt: query.dataUpdatedAt},
+    );
+    void queryClient.invalidateQueries({queryKey: ['discoverCounts']});
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return {
+    query,
+    activities,
+    isPagingAutomatic: lastPage !== undefined && !isPageCapped(lastPage) && !query.isError,
+    isRefreshing: isRefreshing && !query.isPaused,
+    refreshList,
+  };
+}
