@@ -12,10 +12,11 @@ function createPageSchema(itemSchema: z.ZodType): z.ZodType {
   return z.object({items: z.array(itemSchema), nextCursor: cursorSchema});
 }
 
-function createPagesSchema(itemSchema: z.ZodType): z.ZodType {
+/** A relaunch refetches every restored page, so `maxPageCount` bounds what it reads. */
+function createPagesSchema(itemSchema: z.ZodType, maxPageCount = Infinity): z.ZodType {
   return z.object({
-    pages: z.array(createPageSchema(itemSchema)),
-    pageParams: z.array(cursorSchema),
+    pages: z.array(createPageSchema(itemSchema)).transform((pages) => pages.slice(0, maxPageCount)),
+    pageParams: z.array(cursorSchema).transform((cursors) => cursors.slice(0, maxPageCount)),
   });
 }
 
@@ -32,10 +33,10 @@ export const PERSISTED_QUERY_SCHEMAS: Record<string, z.ZodType> = {
   myActivities: createPagesSchema(
     z.object({activity: activitySchema, participation: participationSchema}),
   ),
-  discoverList: createPagesSchema(activitySchema),
+  discoverList: createPagesSchema(activitySchema, 2),
   discoverMap: createPageSchema(activitySchema),
   discoverCounts: z.record(z.string(), z.number()),
-  commune: z.string(),
+  commune: z.string().nullable(),
   ownMemberships: z.array(groupMemberSchema),
   ownMembership: groupMemberSchema.nullable(),
   group: groupSchema,

@@ -1,3 +1,5 @@
+import {clamp} from 'es-toolkit';
+
 import type {Activity} from '../activities/activity';
 import {
   type ActivityQuery,
@@ -28,23 +30,25 @@ interface PagingPolicy {
   /** Reading stops once a page holds this many matches. */
   targetCount: number;
   maxItemCount: number;
-  batchSize: number;
+  maxBatchSize: number;
   /** Caps the cost of a page when the device rejects most results. */
-  maxBatchCount: number;
+  maxReadCount: number;
 }
+
+const MIN_BATCH_SIZE = 10;
 
 export const LIST_PAGING: PagingPolicy = {
   targetCount: 20,
   maxItemCount: Infinity,
-  batchSize: 40,
-  maxBatchCount: 5,
+  maxBatchSize: 40,
+  maxReadCount: 200,
 };
 
 export const MAP_PAGING: PagingPolicy = {
   targetCount: 200,
   maxItemCount: 200,
-  batchSize: 120,
-  maxBatchCount: 5,
+  maxBatchSize: 240,
+  maxReadCount: 600,
 };
 
 export interface PageRequest {
@@ -59,6 +63,14 @@ function getCursorAfter(activities: Activity[]): ActivityCursor | null {
   return last ? {timeMs: last.startAt.getTime(), id: last.id} : null;
 }
 
+/** Sizes a batch for the missing matches, at the match rate observed so far. */
+function getBatchSize(policy: PagingPolicy, matchCount: number, readCount: number): number {
+  const estimate =
+    matchCount === 0 ? Infinity : ((policy.targetCount - matchCount) * readCount) / matchCount;
+  const batchSize = clamp(Math.ceil(estimate), MIN_BATCH_SIZE, policy.maxBatchSize);
+  return Math.min(batchSize, policy.maxReadCount - readCount);
+}
+
 export async function readActivityPage(
   readBatch: ReadBatch,
   {search, now, cursor, policy}: PageRequest,
@@ -66,20 +78,21 @@ export async function readActivityPage(
   const query = buildActivityQuery(search, now);
   const matches: Activity[] = [];
   let nextCursor = cursor;
-  let batchCount = 0;
+  let readCount = 0;
 
   do {
-    const batch = await readBatch(query, nextCursor, policy.batchSize);
+    const batchSize = getBatchSize(policy, matches.length, readCount);
+    const batch = await readBatch(query, nextCursor, batchSize);
     matches.push(...batch.filter((activity) => matchesSearch(activity, search)));
-    nextCursor = batch.length < policy.batchSize ? null : getCursorAfter(batch);
-    batchCount += 1;
-  } while (nextCursor && matches.length < policy.targetCount && batchCount < policy.maxBatchCount);
+    nextCursor = batch.length < batchSize ? null : getCursorAfter(batch);
+    readCount += batch.length;
+  } while (nextCursor && matches.length < policy.targetCount && readCount < policy.maxReadCount);
 
   const items = matches.slice(0, policy.maxItemCount);
   return {items, nextCursor: items.length < matches.length ? getCursorAfter(items) : nextCursor};
 }
 
-/** True when a page of the list reached `maxBatchCount` first: the member must ask for the next. */
+/** True when a page of the list reached `maxReadCount` first: the member must ask for the next. */
 export function isPageCapped({items, nextCursor}: ActivityPage): boolean {
   return nextCursor !== null && items.length < LIST_PAGING.targetCount;
 }
