@@ -27,3 +27,8 @@ export const addressSearchInputSchema = z.strictObject({
 export function isApproximate(precision: Precision): boolean {
   return precision !== 'exact' && precision !== 'street';
 }
+
+/** An area, never a street address. */
+export function getAreaLabel({precision, label, commune}: AddressResult): string {
+  return precision === 'area' ? label : commune;
+}

@@ -1,5 +1,6 @@
 import type {CallableInput} from '@sillage/domain/callables/callables';
 import {getAreaKeys} from '@sillage/domain/geo/areaKeys';
+import {getMeetingAreaCentre} from '@sillage/domain/geo/meetingArea';
 import type {Group} from '@sillage/domain/groups/group';
 import {getGroupSearchKeys} from '@sillage/domain/groups/groupSearch';
 
@@ -18,14 +19,15 @@ export async function buildGroupFields(
   if (!commune) {
     throw createInputRefusal({areaLabel: 'outside_coverage'});
   }
+  // A group is public, and its admin may have searched for their own address.
+  const centre = getMeetingAreaCentre({lat, lon});
   return {
     name,
     kind,
     areaLabel,
-    lat,
-    lon,
+    ...centre,
     description,
-    areaKeys: getAreaKeys({lat, lon}, commune.regionCode),
+    areaKeys: getAreaKeys(centre, commune.regionCode),
     searchKeys: getGroupSearchKeys({name, areaLabel}),
   };
 }

@@ -11,7 +11,8 @@ const MIN_REGULAR_SEGMENT_WIDTH = 88;
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly {value: Value; label: string}[];
+  /** `dotLabel` adds a dot, and tells screen readers what it means. */
+  options: readonly {value: Value; label: string; dotLabel?: string}[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   className?: string;
@@ -44,6 +45,7 @@ export function SegmentedControl<Value extends string>({
         <Touchable
           key={option.value}
           role="radio"
+          aria-label={option.dotLabel && `${option.label}, ${option.dotLabel}`}
           aria-checked={option.value === value}
           onPress={() => handlePress(option.value)}
           onLayout={({nativeEvent: {layout}}) =>
@@ -61,6 +63,9 @@ export function SegmentedControl<Value extends string>({
           >
             {option.label}
           </Text>
+          {option.dotLabel !== undefined && (
+            <View className="absolute right-2 top-2 h-2 w-2 rounded-full bg-run" />
+          )}
         </Touchable>
       ))}
     </View>

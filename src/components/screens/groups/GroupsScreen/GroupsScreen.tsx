@@ -1,3 +1,113 @@
-export function GroupsScreen(): null {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import type {Group} from '@sillage/domain/groups/group';
+import {parseGroupSearch} from '@sillage/domain/groups/groupSearch';
+import {useQueryClient} from '@tanstack/react-query';
+import {type ReactElement, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getGroupKey} from '@/cache/queryKeys';
+import {Button} from '@/components/blocks/Button/Button';
+import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
+import {Screen} from '@/components/blocks/Screen/Screen';
+import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
+import {TabHeader} from '@/components/blocks/TabHeader/TabHeader';
+import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
+import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
+import {useMyGroups} from '@/hooks/useMyGroups';
+import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {GroupCard} from './components/GroupCard';
+import {GroupSearchField} from './components/GroupSearchField';
+import {MyGroupCard} from './components/MyGroupCard';
+import {NearbyTitle} from './components/NearbyTitle';
+import {ResultsFooter} from './components/ResultsFooter';
+import {buildGroupRows, getEmptyCause, type GroupRow} from './groupRows';
+import {useGroupOrigin} from './hooks/useGroupOrigin';
+import {useGroupResults} from './hooks/useGroupResults';
+
+export function GroupsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const checkOnline = useOnlineGuard();
+  const [searchText, setSearchText] = useState('');
+  const search = parseGroupSearch(searchText);
+  const origin = useGroupOrigin();
+  const myGroupsQuery = useMyGroups();
+  const results = useGroupResults(search, origin);
+  const pullToRefresh = usePullToRefresh(results.refetch);
+  const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], search !== null);
+
+  const openGroup = useCallback(
+    (group: Group) => {
+      // The page's first frame then has content.
+      queryClient.setQueryData<Group | null>(getGroupKey(group.id), (cached) => cached ?? group);
+      navigation.navigate('Group', {groupId: group.id});
+    },
+    [navigation, queryClient],
+  );
+
+  function handleCreate(): void {
+    if (checkOnline()) {
+      navigation.navigate('CreateGroup');
+    }
+  }
+
+  function renderRow({item: row}: {item: GroupRow}): ReactElement {
+    switch (row.type) {
+      case 'myGroupsTitle':
+        return (
+          <SectionTitle size="large" title={t('groups.list.mine')} className="min-h-12 px-4" />
+        );
+      case 'nearbyTitle':
+        return <NearbyTitle origin={origin} />;
+      case 'myGroup':
+        return <MyGroupCard group={row.group} membership={row.membership} onOpen={openGroup} />;
+      case 'group':
+        return <GroupCard group={row.group} origin={origin.point} onOpen={openGroup} />;
+    }
+  }
+
+  return (
+    <Screen edges={['top']}>
+      <TabHeader
+        title={t('groups.list.title')}
+        trailing={
+          <Button
+            size="medium"
+            icon="plus"
+            label={t('groups.list.create')}
+            aria-label={t('groups.createGroup')}
+            onPress={handleCreate}
+          />
+        }
+      />
+      <GroupSearchField onSearch={setSearchText} />
+      <OfflineBanner updatedAt={myGroupsQuery.dataUpdatedAt} className="mx-4 mb-2" />
+      {myGroupsQuery.data ? (
+        <FlashList
+          key={search?.queryKey}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={(row) => ('group' in row ? row.group.id : row.type)}
+          getItemType={(row) => row.type}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{paddingTop: search ? 8 : 0, paddingBottom: 16}}
+          {...pullToRefresh}
+          onEndReached={results.canAutoLoad ? results.loadMore : undefined}
+          ListFooterComponent={
+            <ResultsFooter
+              results={results}
+              emptyCause={getEmptyCause(rows, search !== null)}
+              onCreate={handleCreate}
+            />
+          }
+        />
+      ) : (
+        <QueryPlaceholder query={myGroupsQuery} skeleton={<RowSkeleton className="p-4" />} />
+      )}
+    </Screen>
+  );
 }

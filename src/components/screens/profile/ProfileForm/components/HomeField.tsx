@@ -1,4 +1,4 @@
-import type {AddressResult} from '@sillage/domain/addresses/address';
+import {type AddressResult, getAreaLabel} from '@sillage/domain/addresses/address';
 import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +8,6 @@ import {SelectField} from '@/components/blocks/SelectField/SelectField';
 import {AddressSheet} from '@/components/screens/addresses/AddressSheet/AddressSheet';
 import {useFormatter} from '@/hooks/useFormatter';
 import type {ProfileFieldProps} from '../profileFormValues';
-
-/** An area, never a street address. */
-function getAreaLabel({precision, label, commune}: AddressResult): string {
-  return precision === 'area' ? label : commune;
-}
 
 export function HomeField({control}: ProfileFieldProps): ReactElement {
   const {t} = useTranslation();

@@ -1,0 +1,83 @@
+import type {GroupMember} from '@sillage/domain/groups/group';
+import {useQueryClient} from '@tanstack/react-query';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {getGroupMembersKey} from '@/cache/queryKeys';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {Text} from '@/components/blocks/Text/Text';
+import {useAction} from '@/hooks/useAction';
+import {useDependencies} from '@/hooks/useDependencies';
+import {useFormatter} from '@/hooks/useFormatter';
+import {MemberMenu} from '../../components/MemberMenu';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+
+interface GroupRequestCardProps {
+  request: GroupMember;
+  isGroupFull: boolean;
+}
+
+export const GroupRequestCard = memo(function GroupRequestCard({
+  request,
+  isGroupFull,
+}: GroupRequestCardProps): ReactElement {
+  const {groupId, userId, alias} = request;
+  const {t} = useTranslation();
+  const {formatRelativeTime} = useFormatter();
+  const {groupService} = useDependencies();
+  const queryClient = useQueryClient();
+
+  const acceptance = useAction({
+    perform: () => groupService.acceptMember({groupId, userId}),
+    successMessage: t('groups.requests.accepted', {alias}),
+    onSuccess: () => void queryClient.invalidateQueries({queryKey: getGroupMembersKey(groupId)}),
+  });
+  const refusal = useConfirmedAction({
+    confirmation: {
+      title: t('groups.refusal.title', {alias}),
+      message: t('groups.refusal.message', {alias}),
+      confirmLabel: t('common.refuse'),
+      isDestructive: true,
+    },
+    perform: () => groupService.refuseMember({groupId, userId}),
+    successMessage: t('groups.refusal.done'),
+  });
+
+  return (
+    <Card className="mx-4 mb-3 gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={alias} size={46} />
+        <View className="flex-1">
+          <Text variant="cardTitle">{alias}</Text>
+          <Text variant="caption" color="muted">
+            {formatRelativeTime(request.joinedAt)}
+          </Text>
+        </View>
+        <MemberMenu member={request} />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('common.refuse')}
+          aria-label={t('groups.requests.refuse', {alias})}
+          isBusy={refusal.isPending}
+          isDisabled={acceptance.isPending}
+          onPress={refusal.run}
+          className="flex-1"
+        />
+        <Button
+          size="medium"
+          label={t('common.accept')}
+          aria-label={t('groups.requests.accept', {alias})}
+          isBusy={acceptance.isPending}
+          isDisabled={isGroupFull || refusal.isPending}
+          onPress={acceptance.run}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+});
