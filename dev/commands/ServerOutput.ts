@@ -5,7 +5,7 @@ import {stripVTControlCharacters} from 'node:util';
 
 /** The Firebase CLI's banner and routine notices. firebase-debug.log keeps every line. */
 const NOISE_PATTERN =
-  /^\s*$|^[┌│├└]|Emulator Hub host|reserved ports|Issues\? Report|Java version|outdated version|Using node@|Serving at port|Debugger listening|docs\/inspector|Callable request verification passed|Cloud Functions triggers/;
+  /^\s*$|^[┌│├└]|Emulator Hub host|reserved ports|Issues\? Report|Java version|outdated version|Using node@|Serving at port|Debugger listening|docs\/inspector|Callable request verification passed|Cloud Functions triggers|SIGINT/;
 
 /** Holds a server's start-up output back, and forwards what it prints once ready. */
 export class ServerOutput {
