@@ -140,6 +140,8 @@ describe('findNearestCommune', () => {
     ['Paris 11e', '11', {lat: 48.859, lon: 2.38}],
     ['Lyon 6e', '84', {lat: 45.772, lon: 4.852}],
     ['Ouessant', '53', {lat: 48.46, lon: -5.09}],
+    ['Menton', '93', {lat: 43.775, lon: 7.51}],
+    ['Ferney-Voltaire', '84', {lat: 46.255, lon: 6.108}],
     ['Cilaos', '04', {lat: -21.135, lon: 55.472}],
   ])('names %s in region %s', async (name, regionCode, point) => {
     expect(await directory.findNearestCommune(point)).toMatchObject({name, regionCode});

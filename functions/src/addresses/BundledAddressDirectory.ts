@@ -1,6 +1,7 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
 import {parseCoordinates} from '@sillage/domain/addresses/parseCoordinates';
-import type {Point} from '@sillage/domain/geo/point';
+import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
+import {findTerritory} from '@sillage/domain/geo/territories';
 import {once} from 'es-toolkit';
 
 import type {AddressDirectory, Commune} from './AddressDirectory';
@@ -9,6 +10,9 @@ import {Coverage} from './Coverage';
 import {loadLocalities, type Locality} from './data/loadLocalities';
 import {AddressSearch} from './search/AddressSearch';
 import {toCoordinatesResult} from './search/results';
+
+/** The coverage outline is coarse, and leaves out border towns such as Menton. */
+const TOWN_RADIUS_KM = 2.5;
 
 /** Reads `functions/data`. Each part loads on first use, and then stays in memory. */
 export class BundledAddressDirectory implements AddressDirectory {
@@ -36,8 +40,9 @@ export class BundledAddressDirectory implements AddressDirectory {
   }
 
   private findLocality(point: Point): Locality | undefined {
-    const isCovered = this.getCoverage().containsPoint(point);
-    return isCovered ? this.getLocator().findLocality(point) : undefined;
+    const locality = findTerritory(point) ? this.getLocator().findLocality(point) : undefined;
+    const isInTown = locality !== undefined && getDistanceKm(locality, point) <= TOWN_RADIUS_KM;
+    return isInTown || this.getCoverage().containsPoint(point) ? locality : undefined;
   }
 
   /** GIS tools write the longitude first. No point is in France in both orders. */

@@ -1,7 +1,6 @@
 import path from 'node:path';
 
 import type {Point} from '@sillage/domain/geo/point';
-import {findTerritory} from '@sillage/domain/geo/territories';
 
 import {readJsonFile} from './data/readJsonFile';
 
@@ -25,6 +24,6 @@ export class Coverage {
         startLat > point.lat !== endLat > point.lat &&
         point.lon < startLon + ((endLon - startLon) * (point.lat - startLat)) / (endLat - startLat),
     );
-    return crossedEdges.length % 2 === 1 && findTerritory(point) !== null;
+    return crossedEdges.length % 2 === 1;
   }
 }

@@ -4,9 +4,10 @@ import {difference, isSubset, orderBy, sortBy, uniq, uniqBy} from 'es-toolkit';
 
 import type {CommuneRecord} from '../data/loadCommunes';
 import type {Locality} from '../data/loadLocalities';
-import {getNearnessScore, type LocalityCandidate, LocalitySearch} from './LocalitySearch';
+import {LocalitySearch} from './LocalitySearch';
 import {parseQuery, type Query, type QueryWord} from './parseQuery';
 import {toLocalityResult, toStreetResult} from './results';
+import {getNearnessScore, type LocalityCandidate} from './scoreLocality';
 import {type StreetCandidate, StreetSearch} from './StreetSearch';
 import {isStopWord} from './vocabulary';
 
@@ -58,7 +59,9 @@ export class AddressSearch {
   constructor(localities: Locality[], dataDirectory: string) {
     this.localitySearch = new LocalitySearch(localities);
     this.streetSearch = new StreetSearch(dataDirectory);
-    const communes = uniq(localities.map(({commune}) => commune)).filter((c) => c.hasStreets);
+    const communes = uniq(localities.map(({commune}) => commune)).filter(
+      ({hasStreets}) => hasStreets,
+    );
     this.communesWithStreets = orderBy(communes, ['population'], ['desc']);
   }
 
@@ -82,6 +85,7 @@ export class AddressSearch {
       (first, second) => second.score - first.score,
     );
     const minScore = (candidates[0]?.score ?? 0) - MAX_SCORE_GAP;
+    // Twice the final count, since rows of one street can give the same result.
     const results = candidates
       .filter(({score}) => score >= minScore)
       .slice(0, 2 * MAX_RESULT_COUNT)
@@ -122,9 +126,15 @@ export class AddressSearch {
       return [];
     }
     const requiredWords = listRequiredWords(query, localities);
+    const isCommuneName = localities.some(
+      (candidate) =>
+        candidate.locality.kind === 'commune' &&
+        candidate.match.isComplete &&
+        isFullyExplained(candidate),
+    );
     const communes = uniq([
       ...(referencePoint ? this.listNearbyCommunes(referencePoint) : []),
-      ...this.communesWithStreets.slice(0, LARGEST_COMMUNE_COUNT),
+      ...(isCommuneName ? [] : this.communesWithStreets.slice(0, LARGEST_COMMUNE_COUNT)),
     ]);
     return communes.flatMap((commune) => {
       const communeScore = UNNAMED_COMMUNE_SCORE + getNearnessScore(commune, referencePoint);

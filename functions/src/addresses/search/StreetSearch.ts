@@ -4,10 +4,10 @@ import type {CommuneRecord} from '../data/loadCommunes';
 import type {StreetRow} from '../data/rows';
 import {readStreets} from '../data/streetFiles';
 import {findHouse} from './houses';
-import {WHOLE_QUERY_SCORE} from './LocalitySearch';
 import type {NameMatch} from './matchName';
 import {NameIndex} from './NameIndex';
 import type {Query, QueryWord} from './parseQuery';
+import {WHOLE_QUERY_SCORE} from './scoreLocality';
 import {COUNTRY_WORD, isDistinctive, isStopWord, isStreetType} from './vocabulary';
 
 const MAX_LOADED_COMMUNE_COUNT = 16;

@@ -5,8 +5,8 @@ import {minBy} from 'es-toolkit';
 import type {CommuneRecord} from '../data/loadCommunes';
 import type {Locality} from '../data/loadLocalities';
 import {findClosestHouse, findHouse, formatHouseNumber} from './houses';
-import type {LocalityCandidate} from './LocalitySearch';
 import type {Query} from './parseQuery';
+import type {LocalityCandidate} from './scoreLocality';
 import type {StreetCandidate} from './StreetSearch';
 
 /** "74000 Annecy · Haute-Savoie", without the parts that `label` already shows. */
