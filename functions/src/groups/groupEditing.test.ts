@@ -57,6 +57,12 @@ describe('createGroup', () => {
     expect(docs.map(({id}) => id)).toEqual([INPUT.groupId]);
   });
 
+  test('stores the grid point, never the exact address', async () => {
+    await createGroup(dependencies, await storePremiumMember(), {...INPUT, lat: 45.9012, lon: 6.1291});
+
+    expect(await getStoredGroup(INPUT.groupId)).toMatchObject({lat: 45.9, lon: 6.13});
+  });
+
   test('leaves the group unchanged on a retry', async () => {
     const creator = await storePremiumMember();
     const {groupId} = await storeClub({adminId: creator.uid});

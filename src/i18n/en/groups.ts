@@ -89,6 +89,7 @@ export const groups = {
     title: 'Delete {{name}}?',
     message:
       'Its chat is erased, its upcoming members-only outings are cancelled and every member is notified. This can’t be undone.',
+    confirm: 'Delete for everyone',
     done: 'Group deleted.',
   },
   transfer: {

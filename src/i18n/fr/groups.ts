@@ -100,6 +100,7 @@ export const groups: typeof english = {
     title: 'Supprimer « {{name}} » ?',
     message:
       'Sa discussion sera effacée, ses prochaines sorties réservées aux membres seront annulées et tout le groupe sera prévenu. C’est définitif.',
+    confirm: 'Supprimer pour tous',
     done: 'Groupe supprimé.',
   },
   transfer: {

@@ -27,7 +27,7 @@ export function GroupScreen({navigation, route}: ScreenProps<'Group'>): ReactEle
     confirmation: {
       title: t('groups.deletion.title', {name: group?.name}),
       message: t('groups.deletion.message'),
-      confirmLabel: t('groups.deletion.action'),
+      confirmLabel: t('groups.deletion.confirm'),
       isDestructive: true,
     },
     perform: () => groupService.deleteGroup(groupId),
