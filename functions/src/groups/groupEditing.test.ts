@@ -58,7 +58,11 @@ describe('createGroup', () => {
   });
 
   test('stores the grid point, never the exact address', async () => {
-    await createGroup(dependencies, await storePremiumMember(), {...INPUT, lat: 45.9012, lon: 6.1291});
+    await createGroup(dependencies, await storePremiumMember(), {
+      ...INPUT,
+      lat: 45.9012,
+      lon: 6.1291,
+    });
 
     expect(await getStoredGroup(INPUT.groupId)).toMatchObject({lat: 45.9, lon: 6.13});
   });

@@ -11,7 +11,6 @@ export const groups = {
     search: 'Search by name or area',
     mine: 'My groups',
     nearMe: 'Near you',
-    nearHome: 'Nearby · {{area}}',
     allFrance: 'Across France',
     locate: 'Near me',
     pending: 'Request pending',

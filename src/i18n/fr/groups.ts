@@ -18,7 +18,6 @@ export const groups: typeof english = {
     search: 'Chercher un nom ou une ville',
     mine: 'Mes groupes',
     nearMe: 'Près de toi',
-    nearHome: 'À proximité · {{area}}',
     allFrance: 'Partout en France',
     locate: 'Me localiser',
     pending: 'Demande en attente',

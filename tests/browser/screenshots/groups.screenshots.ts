@@ -35,7 +35,10 @@ test('first group', async ({openApp, t}) => {
   await expect(page.getByText(t('groups.list.noneNearby.title'))).toBeVisible();
   await captureScreen(page, 'groups/tab-empty');
 
-  await page.getByRole('button', {name: t('groups.createGroup')}).first().click();
+  await page
+    .getByRole('button', {name: t('groups.createGroup')})
+    .first()
+    .click();
   await expect(page.getByText(t('groups.form.premiumNotice'))).toBeVisible();
   await captureScreen(page, 'groups/create');
 
@@ -59,7 +62,9 @@ test('group administration', async ({openApp, t}) => {
 
   await page.getByRole('button', {name: t('common.back')}).click();
   await page.getByRole('radio', {name: t('groups.page.segments.members')}).click();
-  const memberMenuButton = page.getByRole('button', {name: t('groups.members.options', {alias: 'Nora'})});
+  const memberMenuButton = page.getByRole('button', {
+    name: t('groups.members.options', {alias: 'Nora'}),
+  });
   await memberMenuButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'groups/members');
 

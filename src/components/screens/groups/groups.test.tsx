@@ -159,7 +159,7 @@ test('creates a free member’s draft once they subscribe', async () => {
   await userEvent.press((await screen.findAllByRole('button', {name: 'Create a group'}))[0]);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Les Bouquetins');
   await pressButton('Area, Choose a town');
-  fireEvent.changeText(await screen.findByPlaceholderText(/^Address/), 'Talloires');
+  fireEvent.changeText(await screen.findByLabelText('Town, postcode or address'), 'Talloires');
   await userEvent.press((await screen.findAllByRole('button', {name: /^Talloires/}))[0]);
   await pressButton('Create the group');
 

@@ -42,7 +42,11 @@ export function GroupForm({
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const toast = useToast();
-  const {control, formState, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError} = useForm<
+    GroupFormValues,
+    unknown,
+    GroupInput
+  >({
     resolver: zodResolver(groupInputSchema),
     defaultValues,
   });

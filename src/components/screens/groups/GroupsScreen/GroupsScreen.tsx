@@ -34,7 +34,7 @@ export function GroupsScreen(): ReactElement {
   const search = parseGroupSearch(searchText);
   const origin = useGroupOrigin();
   const myGroupsQuery = useMyGroups();
-  const results = useGroupResults(search, origin);
+  const results = useGroupResults(search, origin.point);
   const pullToRefresh = usePullToRefresh(results.refetch);
   const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], search !== null);
 

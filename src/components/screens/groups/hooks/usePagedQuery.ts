@@ -5,7 +5,7 @@ import {GROUP_PAGE_SIZE} from '@/services/GroupService/GroupService';
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (lastItem: Item | null) => Promise<Item[]>;
-  isEnabled: boolean;
+  isEnabled?: boolean;
 }
 
 export interface PagedQuery<Item> {
@@ -22,13 +22,15 @@ export interface PagedQuery<Item> {
 export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
-  isEnabled,
+  isEnabled = true,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const initialPageParam: {lastItem: Item | null} = {lastItem: null};
   const {data, error, hasNextPage, isFetching, fetchNextPage, refetch} = useInfiniteQuery({
     queryKey,
-    queryFn: ({pageParam}: {pageParam: Item | null}) => fetchPage(pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => (page.length === GROUP_PAGE_SIZE ? page.at(-1) : null),
+    queryFn: ({pageParam}) => fetchPage(pageParam.lastItem),
+    initialPageParam,
+    getNextPageParam: (page: Item[]) =>
+      page.length === GROUP_PAGE_SIZE ? {lastItem: page.at(-1) ?? null} : null,
     enabled: isEnabled,
     staleTime: 0,
   });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
+import {formatNearTitle} from '@/components/screens/discover/DiscoverScreen/utils/formatNearTitle';
 import {useProfile} from '@/hooks/useProfile';
 import type {GroupOrigin} from '../hooks/useGroupOrigin';
 
@@ -15,7 +16,7 @@ export function NearbyTitle({origin}: {origin: GroupOrigin}): ReactElement {
     }
     return origin.isDevicePosition || homeLabel === null
       ? t('groups.list.nearMe')
-      : t('groups.list.nearHome', {area: homeLabel});
+      : formatNearTitle(t, homeLabel);
   }
 
   return (

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {Skeleton} from '@/components/blocks/Skeleton/Skeleton';

@@ -1,12 +1,11 @@
 import {FRANCE_AREA_KEY, getCircleAreaKeys} from '@sillage/domain/geo/areaKeys';
-import {getDistanceKm} from '@sillage/domain/geo/point';
+import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
 import type {Group} from '@sillage/domain/groups/group';
 import {type GroupSearch, matchesGroupSearch} from '@sillage/domain/groups/groupSearch';
 import {useDependencies} from '@/hooks/useDependencies';
 import {GROUP_PAGE_SIZE} from '@/services/GroupService/GroupService';
 import {GROUP_LIST_NAME} from '../../groupCache';
 import {type PagedQuery, usePagedQuery} from '../../hooks/usePagedQuery';
-import type {GroupOrigin} from './useGroupOrigin';
 
 const NEARBY_RADIUS_KM = 50;
 
@@ -15,17 +14,15 @@ export interface GroupResults extends PagedQuery<Group> {
   canAutoLoad: boolean;
 }
 
-/** The groups that match `search`, or without one, the groups around `origin`. */
-export function useGroupResults(search: GroupSearch | null, origin: GroupOrigin): GroupResults {
+/** The groups that match `search`, or without one, the groups around `point` or in all of France. */
+export function useGroupResults(search: GroupSearch | null, point: Point | null): GroupResults {
   const {groupService} = useDependencies();
-  const {point} = origin;
   const filter = search
     ? {searchKey: search.queryKey}
     : {areaKeys: point ? getCircleAreaKeys(point, NEARBY_RADIUS_KM) : [FRANCE_AREA_KEY]};
   const query = usePagedQuery<Group>({
     queryKey: [GROUP_LIST_NAME, filter],
     fetchPage: (lastGroup) => groupService.fetchGroups(filter, lastGroup),
-    isEnabled: search !== null || origin.isResolved,
   });
 
   function isMatch(group: Group): boolean {
