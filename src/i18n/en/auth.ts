@@ -20,7 +20,7 @@ export const auth = {
   code: {
     title: 'Check your inbox',
     introduction:
-      'We sent a {{signInCodeLength}}-digit code to <address>{{email}}</address>. It works for {{signInCodeLifetimeMinutes}} minutes.',
+      'We sent a {{signInCodeLength}}-digit code to <address>{{email}}</address>.\nIt works for {{signInCodeLifetimeMinutes}} minutes.',
     label: 'Sign-in code',
     hint: 'Nothing yet? Have a look in your spam folder.',
     checking: 'Checking your code…',

@@ -10,12 +10,13 @@ export const premium = {
   offer: {
     title: 'Organise without limits',
     reasons: {
-      none: 'For free, you can have {{freeOpenActivityCount}} open activities at a time. Premium takes you further.',
+      none: 'The free plan allows {{freeOpenActivityCount}} open activities at a time. Premium takes you further.',
       activityLimit:
         'The free limit is {{freeOpenActivityCount}} open activities. Your draft is saved.',
       groupCreation: 'Creating a group needs Premium. Joining one is always free.',
     },
     perMonth: '/ month',
+    storeUnreachable: 'Store unreachable',
     subscribe: 'Subscribe',
     restore: 'Restore',
   },

@@ -26,7 +26,7 @@ export const profile = {
     },
     home: 'Home area',
     homePlaceholder: 'Search a town or address',
-    homeHint: 'Only you see it. Discover starts here when your location is off.',
+    homeHint: 'Only you see it. Used when your location is off.',
     removeHome: 'Remove my home area',
     phone: 'Phone (optional)',
     contactEmail: 'Contact e-mail (optional)',
@@ -38,7 +38,7 @@ export const profile = {
     add: 'Add a phone or e-mail',
   },
   premium: {
-    free: 'Unlimited activities, and groups of your own',
+    free: 'Unlimited activities and groups',
     active: 'Active until {{date}}',
     grace: 'Payment problem: check your store account',
     expired: 'Ended on {{date}}',

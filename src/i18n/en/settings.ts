@@ -7,7 +7,7 @@ export const settings = {
   support: {label: 'Contact support', failed: 'No mail app is set up. Write to {{email}}.'},
   export: {
     label: 'Export my data',
-    description: 'Everything Sillage holds about you, in one JSON file',
+    description: 'All your data, in one JSON file',
     pending: 'Preparing your file…',
   },
   signOut: {
@@ -21,7 +21,7 @@ export const settings = {
     permission: {
       granted: {
         title: 'Allowed on this phone',
-        message: 'Choose below what you want to hear about.',
+        message: 'Choose which ones you get.',
       },
       undetermined: {
         title: 'Not turned on yet',

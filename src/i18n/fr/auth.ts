@@ -22,7 +22,7 @@ export const auth: typeof english = {
   code: {
     title: 'Regarde tes e-mails',
     introduction:
-      'On a envoyé un code à {{signInCodeLength}} chiffres à <address>{{email}}</address>. Il est valable {{signInCodeLifetimeMinutes}} minutes.',
+      'On a envoyé un code à {{signInCodeLength}} chiffres à <address>{{email}}</address>.\nIl est valable {{signInCodeLifetimeMinutes}} minutes.',
     label: 'Code de connexion',
     hint: 'Rien reçu ? Jette un œil à tes spams.',
     checking: 'Vérification du code…',

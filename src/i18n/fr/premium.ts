@@ -18,6 +18,7 @@ export const premium: typeof english = {
       groupCreation: 'Il faut Premium pour créer un groupe. En rejoindre un reste gratuit.',
     },
     perMonth: '/ mois',
+    storeUnreachable: 'Store injoignable',
     subscribe: 'S’abonner',
     restore: 'Restaurer',
   },

@@ -42,7 +42,7 @@ export const profile: typeof english = {
     add: 'Ajouter un téléphone ou un e-mail',
   },
   premium: {
-    free: 'Des activités illimitées et tes propres groupes',
+    free: 'Activités et groupes illimités',
     active: 'Actif jusqu’au {{date}}',
     grace: 'Paiement refusé : vérifie ton compte sur le store',
     expired: 'Terminé le {{date}}',

@@ -12,7 +12,7 @@ export const settings: typeof english = {
   },
   export: {
     label: 'Exporter mes données',
-    description: 'Tout ce que Sillage sait de toi, dans un fichier JSON',
+    description: 'Dans un seul fichier JSON',
     pending: 'Préparation de ton fichier…',
   },
   signOut: {

@@ -1,4 +1,5 @@
 import type {FakeBilling} from '@dev/fakes/FakeBilling';
+import {ACTIVITY_IDS} from '@dev/seed/showcaseIds';
 import {TEST_LOGINS} from '@dev/seed/testLogins';
 import {expect, type Page} from '@playwright/test';
 import {PREMIUM_PRODUCT_ID} from '@sillage/domain/premium/subscription';
@@ -89,6 +90,7 @@ test('settings', async ({openApp, t}) => {
   const member = await createMember({mutedCategories: ['groups']});
   const page = await openApp({member, path: 'profile'});
   await pressButton(page, t('settings.title'));
+  await page.evaluate(`sillageDependencies.push.permission = 'denied'`);
   await captureText(page, t('premium.manage'), 'settings/top');
   await captureText(page, t('settings.deletion.title'), 'settings/bottom');
 
@@ -119,15 +121,28 @@ test('settings', async ({openApp, t}) => {
   await captureText(page, LONGEST_ALIAS, 'settings/blocked');
 });
 
+test('report sheet', async ({openApp, t}) => {
+  const page = await openApp({
+    member: TEST_LOGINS.malik,
+    path: `activities/${ACTIVITY_IDS.intervals}`,
+  });
+  await pressButton(page, t('common.moreOptions'));
+  await pressButton(page, t('safety.report.titles.activity'));
+  await pressButton(page, t('safety.report.send'));
+  await captureText(page, t('safety.report.reasonRequired'), 'safety/report');
+});
+
 test('premium purchase', async ({openApp, t}) => {
   const page = await openApp({member: await createMember(), path: 'profile'});
   await expect(page.getByText(t('premium.name'))).toBeVisible();
   await configureBilling(page, {isReachable: false});
   await pressButton(page, t('premium.name'));
+  await pressButton(page, t('premium.offer.subscribe'));
   await captureText(page, t('errors.store_unavailable'), 'premium/store-unreachable');
 
   await configureBilling(page, {isReachable: true});
-  await pressButton(page, t('common.retry'));
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('premium.name'));
   await captureText(page, t('premium.offer.perMonth'), 'premium/offer');
 
   for (const status of ['cancelled', 'pending'] as const) {
@@ -144,15 +159,13 @@ test('premium purchase', async ({openApp, t}) => {
 test('premium in grace, then expired', async ({openApp, t}) => {
   const expiresAt = addDays(new Date(), 5);
   const member = await createMember({premiumUntil: expiresAt});
-  await getFirestore()
-    .doc(`subscriptions/${member.uid}`)
-    .set({
-      userId: member.uid,
-      productId: PREMIUM_PRODUCT_ID,
-      store: 'apple',
-      state: 'grace',
-      expiresAt,
-    });
+  await getFirestore().doc(`subscriptions/${member.uid}`).set({
+    userId: member.uid,
+    productId: PREMIUM_PRODUCT_ID,
+    store: 'apple',
+    state: 'grace',
+    expiresAt,
+  });
   const page = await openApp({member, path: 'profile'});
   await pressButton(page, t('profile.premium.grace'));
   await captureText(page, t('premium.manage'), 'premium/grace');

@@ -1,14 +1,15 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {createActivityScenario} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
-import {renderApp} from '@tests/support/app/renderApp';
+import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', {name}));
 }
 
-async function openSettings(member: TestMember) {
-  const device = renderApp(member, {path: 'profile'});
+async function openSettings(member: TestMember, device = createFakeDevice()) {
+  renderApp(member, {path: 'profile', device});
   await pressButton(/^Settings/);
   return device;
 }
@@ -35,6 +36,32 @@ test('adds a switched-off category to mutedCategories', async () => {
       mutedCategories: ['groups', 'carpool'],
     }),
   );
+});
+
+test('registers the device once the permission is granted', async () => {
+  const member = await createMember();
+  const device = createFakeDevice();
+  device.push.permission = 'undetermined';
+  await openSettings(member, device);
+  await pressButton('Notifications');
+
+  await pressButton('Turn on notifications');
+
+  await waitFor(async () =>
+    expect(await readDocument(`users/${member.uid}`)).toMatchObject({pushId: expect.any(String)}),
+  );
+});
+
+test('sends a report about an activity', async () => {
+  const {member, activityId} = await createActivityScenario();
+  renderApp(member, {path: `activities/${activityId}`});
+  await pressButton('More options');
+  await pressButton('Report this activity');
+  await userEvent.press(await screen.findByRole('radio', {name: 'Spam or advertising'}));
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
 });
 
 test('empties the block list when its last member is unblocked', async () => {

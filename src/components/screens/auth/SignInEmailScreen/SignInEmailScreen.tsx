@@ -40,7 +40,10 @@ export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): Rea
     <FormScreen
       className="gap-6 px-6"
       footer={
-        <Button label={t('auth.email.send')} isBusy={request.isPending} onPress={submitForm} />
+        <>
+          <CallStatus call={request} onRetry={submitForm} />
+          <Button label={t('auth.email.send')} isBusy={request.isPending} onPress={submitForm} />
+        </>
       }
     >
       <View className="gap-3">
@@ -72,7 +75,6 @@ export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): Rea
           />
         )}
       />
-      <CallStatus call={request} onRetry={submitForm} />
     </FormScreen>
   );
 }

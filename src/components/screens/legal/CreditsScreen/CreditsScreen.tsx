@@ -30,7 +30,7 @@ export function CreditsScreen(): ReactElement {
             <Row
               key={content}
               title={name}
-              subtitle={`${t(`legal.credits.contents.${content}`)} · ${licence ?? t('legal.credits.publicDomain')}`}
+              subtitle={`${t(`legal.credits.contents.${content}`)}\n${licence ?? t('legal.credits.publicDomain')}`}
               trailing={<Icon name="open-in-new" size={18} color="muted" />}
               hasChevron={false}
               onPress={() => openSource(url)}

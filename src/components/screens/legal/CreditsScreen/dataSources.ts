@@ -1,8 +1,8 @@
-/** Each `licence` of null is the public domain. Keep in step with the ATTRIBUTION.md files. */
+/** A null `licence` means public domain. Keep in step with the ATTRIBUTION.md files. */
 export const DATA_SOURCES = [
   {
     content: 'communes',
-    name: 'Etalab, INSEE',
+    name: 'Etalab, INSEE, La Poste',
     licence: 'Licence Ouverte 2.0',
     url: 'https://github.com/datagouv/decoupage-administratif',
   },

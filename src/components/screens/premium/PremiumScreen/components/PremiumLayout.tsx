@@ -39,10 +39,10 @@ export function PremiumLayout({
       {isFocused && <StatusBar style="light" />}
       <Screen>
         <ScrollView bounces={false} contentContainerClassName="grow">
-          <Landscape
-            palette={LANDSCAPE_PALETTES.premium}
-            className={isCompact ? 'h-[130px]' : 'h-[256px]'}
-          />
+          {/* The added inset keeps the sun below the status bar's icons. */}
+          <View style={{height: insets.top + (isCompact ? 120 : 248)}}>
+            <Landscape palette={LANDSCAPE_PALETTES.premium} className="flex-1" />
+          </View>
           <View className="grow gap-3 px-6 pb-5">
             <Badge tone="highlight" label={t('premium.name')} className="self-start" />
             <View className="gap-2 pt-1">

@@ -51,7 +51,7 @@ export function PremiumOffer({reason, status}: PremiumOfferProps): ReactElement 
   const restore = useAction({perform: () => premiumService.restorePurchase(), ...callbacks});
 
   const price = priceQuery.data;
-  const isPriceUnavailable = price === undefined && priceQuery.isError;
+  const isPriceLoading = priceQuery.isPending;
   const {outcome, errorReason} = purchase.isPending || restore.isPending ? {} : result;
   const isPaid = outcome === 'verified' || outcome === 'unverified';
 
@@ -75,7 +75,7 @@ export function PremiumOffer({reason, status}: PremiumOfferProps): ReactElement 
             variant="highlight"
             label={t('premium.offer.subscribe')}
             isBusy={purchase.isPending}
-            isDisabled={price === undefined || restore.isPending || isPaid}
+            isDisabled={isPriceLoading || restore.isPending || isPaid}
             onPress={purchase.run}
           />
           <Button
@@ -90,23 +90,25 @@ export function PremiumOffer({reason, status}: PremiumOfferProps): ReactElement 
         </>
       }
     >
-      {isPriceUnavailable ? (
-        <Banner
-          tone="danger"
-          message={t('errors.store_unavailable')}
-          action={{label: t('common.retry'), onPress: () => void priceQuery.refetch()}}
-        />
-      ) : (
-        <PlanCard label={t('premium.monthly')}>
-          {price === undefined ? (
-            <SkeletonGroup>
-              <Skeleton className="h-5 w-24" />
-            </SkeletonGroup>
-          ) : (
-            <Figure value={price} unit={t('premium.offer.perMonth')} />
-          )}
-        </PlanCard>
-      )}
+      <PlanCard label={t('premium.monthly')}>
+        {isPriceLoading && (
+          <SkeletonGroup>
+            <Skeleton className="h-5 w-24" />
+          </SkeletonGroup>
+        )}
+        {price !== undefined && <Figure value={price} unit={t('premium.offer.perMonth')} />}
+        {price === undefined && priceQuery.isError && (
+          <Button
+            variant="danger"
+            size="small"
+            icon="refresh"
+            label={t('premium.offer.storeUnreachable')}
+            aria-label={`${t('premium.offer.storeUnreachable')}, ${t('common.retry')}`}
+            onPress={() => void priceQuery.refetch()}
+            className="-my-3"
+          />
+        )}
+      </PlanCard>
       {status.state === 'expired' && !outcome && !errorReason && (
         <Banner icon="calendar-remove" message={t('premium.expired', {date: status.endDate})} />
       )}

@@ -7,6 +7,7 @@ import {Badge} from '@/components/blocks/Badge/Badge';
 import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {Divider} from '@/components/blocks/Divider/Divider';
+import {Icon} from '@/components/blocks/Icon/Icon';
 import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {LevelIndicator} from '@/components/blocks/LevelIndicator/LevelIndicator';
 import {Text} from '@/components/blocks/Text/Text';
@@ -25,15 +26,14 @@ export function IdentityCard({profile, onEdit}: IdentityCardProps): ReactElement
   const {t} = useTranslation();
   const {formatSport} = useFormatter();
   const isDark = useColorScheme() === 'dark';
-  const memberSince = t('profile.memberSince', {year: profile.createdAt.getFullYear()});
 
   return (
     <Card className="p-0">
-      <View className="h-[132px] overflow-hidden rounded-t-card">
+      <View className="h-[156px] overflow-hidden rounded-t-card">
         {/* Taller than the cover, whose crop would otherwise cut off the peaks and the sun. */}
         <Landscape
           palette={isDark ? LANDSCAPE_PALETTES.emptyDark : getCoverPalette(profile.id)}
-          className="h-[232px]"
+          className="h-[228px]"
         />
       </View>
       <View className="gap-3 px-4 pb-4">
@@ -55,18 +55,30 @@ export function IdentityCard({profile, onEdit}: IdentityCardProps): ReactElement
             {profile.alias}
           </Text>
           <Text variant="caption" color="muted">
-            {profile.homeLabel ? `${profile.homeLabel} · ${memberSince}` : memberSince}
+            {t('profile.memberSince', {year: profile.createdAt.getFullYear()})}
           </Text>
         </View>
-        <Divider />
-        <View className="flex-row flex-wrap items-center gap-2">
-          <View className="pr-1">
-            <LevelIndicator level={profile.level} />
-          </View>
-          {profile.sports.map((sport) => (
-            <Badge key={sport} label={formatSport(sport)} {...getSportAppearance(sport)} />
-          ))}
+        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+          <LevelIndicator level={profile.level} />
+          {profile.homeLabel !== null && (
+            <View className="shrink flex-row items-center gap-1">
+              <Icon name="home-outline" size={17} />
+              <Text variant="label" className="shrink">
+                {profile.homeLabel}
+              </Text>
+            </View>
+          )}
         </View>
+        {profile.sports.length > 0 && (
+          <>
+            <Divider />
+            <View className="flex-row flex-wrap gap-2">
+              {profile.sports.map((sport) => (
+                <Badge key={sport} label={formatSport(sport)} {...getSportAppearance(sport)} />
+              ))}
+            </View>
+          </>
+        )}
       </View>
     </Card>
   );

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {attemptAsync} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
@@ -9,7 +10,7 @@ import {useDependencies} from '@/hooks/useDependencies';
 
 export function PermissionCard(): ReactElement | null {
   const {t} = useTranslation();
-  const {externalApps, push} = useDependencies();
+  const {externalApps, notificationService, push} = useDependencies();
   const {data: permission, refetch} = useQuery({
     queryKey: ['pushPermission'],
     queryFn: () => push.getPermission(),
@@ -20,6 +21,8 @@ export function PermissionCard(): ReactElement | null {
   async function handlePress(): Promise<void> {
     await (permission === 'denied' ? externalApps.openSettings() : push.requestPermission());
     await refetch();
+    // After a failure, the next return to the foreground registers the device.
+    await attemptAsync(() => notificationService.registerDevice(null));
   }
 
   if (!permission) {
