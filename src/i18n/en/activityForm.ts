@@ -56,7 +56,7 @@ export const activityForm = {
     currentLocation: 'Use my current location',
     dropPin: 'Drop a pin on the map',
     movePin: 'Move the pin on the map',
-    approximate: 'This pin is approximate. Place it on the map.',
+    approximate: 'This pin is approximate. Move it to the exact spot.',
     name: 'Where exactly?',
     nameHint: 'Add a landmark, such as “by the water fountain”.',
   },

@@ -4,6 +4,7 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import {LIMITS} from '@sillage/domain/limits';
 import type {TFunction} from 'i18next';
 import {captureScreen} from '../support/captureScreen';
+import {setOffline} from '../support/connection';
 import {test} from '../support/fixtures';
 
 function getButton(page: Page, name: string | RegExp): Locator {
@@ -120,7 +121,7 @@ test('meeting point', async ({openApp, consoleMonitor, t}) => {
 
   await getButton(page, t('addresses.pin.confirm')).click();
   await getButton(page, `${t('activityForm.meetingPoint.label')}, Annecy`).click();
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await searchField.fill('lyon');
   await expect(page.getByText(t('addresses.offline'))).toBeVisible();
   await captureScreen(page, 'addresses/offline');

@@ -11,7 +11,7 @@ import {AddressResults} from './components/AddressResults';
 import {useAddressSearch} from './hooks/useAddressSearch';
 
 // A minimum height keeps the search field still while the results change.
-const MIN_HEIGHT_RATIO = 0.72;
+const MIN_HEIGHT_RATIO = 0.76;
 
 interface AddressSheetProps {
   isOpen: boolean;

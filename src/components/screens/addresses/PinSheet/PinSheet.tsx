@@ -12,7 +12,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {CentrePin} from './CentrePin';
 import {PinStatus} from './PinStatus';
 
-const INITIAL_ZOOM = 13;
+const INITIAL_ZOOM = 12;
 const MAP_HEIGHT_RATIO = 0.48;
 
 interface PinSheetProps {
@@ -73,7 +73,7 @@ export function PinSheet({
       }
     >
       <View
-        className="overflow-hidden rounded-card bg-field"
+        className="overflow-hidden rounded-card border border-border bg-field"
         style={{height: height * MAP_HEIGHT_RATIO}}
       >
         <MapView

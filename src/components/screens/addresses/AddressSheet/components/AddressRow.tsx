@@ -2,11 +2,8 @@ import {type AddressResult, isApproximate, type Precision} from '@sillage/domain
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Badge} from '@/components/blocks/Badge/Badge';
 import type {IconName} from '@/components/blocks/Icon/Icon';
 import {Row} from '@/components/blocks/Row/Row';
-import {Text} from '@/components/blocks/Text/Text';
 
 const PRECISION_ICONS: Record<Precision, IconName> = {
   exact: 'map-marker-outline',
@@ -30,16 +27,7 @@ export function AddressRow({result, onPress}: AddressRowProps): ReactElement {
     <Row
       icon={PRECISION_ICONS[precision]}
       title={label}
-      subtitle={
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {contextLine !== '' && (
-            <Text variant="caption" color="muted" className="shrink">
-              {contextLine}
-            </Text>
-          )}
-          {approximateLabel !== null && <Badge label={approximateLabel} />}
-        </View>
-      }
+      subtitle={compact([contextLine, approximateLabel]).join(' · ')}
       aria-label={compact([label, contextLine, approximateLabel]).join(', ')}
       hasChevron={false}
       onPress={onPress}
