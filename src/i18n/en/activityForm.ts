@@ -81,7 +81,7 @@ export const activityForm = {
   participants: {
     minParticipants: 'Minimum people',
     maxParticipants: 'Maximum people',
-    hint: 'You count as one.',
+    hint: 'Both numbers include you.',
   },
   interests: {
     label: 'Shared interests',

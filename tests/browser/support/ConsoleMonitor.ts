@@ -3,10 +3,13 @@ import type {BrowserContext} from '@playwright/test';
 /** Chromium's software renderer prints these for any WebGL canvas. */
 const RENDERER_PATTERNS = [/GPU stall due to ReadPixels/, /software WebGL has been deprecated/];
 
+/** The duration wheel asks for the native animation driver, which only a phone has. */
+const NATIVE_DRIVER_PATTERN = /^Animated: `useNativeDriver` is not supported/;
+
 /** Collects the console errors, console warnings and uncaught exceptions of a test's pages. */
 export class ConsoleMonitor {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns = [...RENDERER_PATTERNS];
+  private readonly allowedPatterns = [...RENDERER_PATTERNS, NATIVE_DRIVER_PATTERN];
 
   watchContext(context: BrowserContext): void {
     context.on('weberror', (webError) => this.messages.push(String(webError.error().stack)));

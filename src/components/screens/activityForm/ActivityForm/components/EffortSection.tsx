@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import type {ActivityFormApi} from '../../values/ActivityFormValues';
+import {getBlurHandler} from '../getBlurHandler';
 import type {SectionProps} from '../SectionProps';
 import {DurationField} from './DurationField';
 import {PaceTile} from './PaceTile';
@@ -19,7 +20,7 @@ function DistanceField({form}: {form: ActivityFormApi}): ReactElement {
       unit={t('common.units.kilometre')}
       value={field.value}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={getBlurHandler(field)}
       isInvalid={fieldState.invalid}
       inputMode="decimal"
       enterKeyHint="done"

@@ -3,6 +3,7 @@ import {type FieldPathByValue, useController} from 'react-hook-form';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {useFormatter} from '@/hooks/useFormatter';
 import type {ActivityFormApi, ActivityFormValues} from '../../values/ActivityFormValues';
+import {getBlurHandler} from '../getBlurHandler';
 
 interface FormTextFieldProps extends ComponentProps<typeof TextField> {
   form: ActivityFormApi;
@@ -17,7 +18,7 @@ export function FormTextField({form, name, ...props}: FormTextFieldProps): React
     <TextField
       value={field.value}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={getBlurHandler(field)}
       error={formatFieldError(fieldState.error)}
       {...props}
     />

@@ -16,7 +16,7 @@ import type {SectionProps} from '../SectionProps';
 
 export function RepeatSection({form: {control}, mode, ref}: SectionProps): ReactElement | null {
   const {t} = useTranslation();
-  const {formatFullDate} = useFormatter();
+  const {formatDay} = useFormatter();
   const profile = useProfile();
   const now = useNow();
   const {field: isRepeating} = useController({control, name: 'isRepeating'});
@@ -31,7 +31,7 @@ export function RepeatSection({form: {control}, mode, ref}: SectionProps): React
   const lastStartAt = getWeeklyStartAt(new Date(startAt), count - 1, timeZone);
   const summary = t('activityForm.repeat.summary', {
     count,
-    date: formatFullDate(lastStartAt, timeZone),
+    date: formatDay(lastStartAt, timeZone),
   });
   const hint = t('activityForm.repeat.hint', {maxCount: LIMITS.occurrenceMaxCount});
 

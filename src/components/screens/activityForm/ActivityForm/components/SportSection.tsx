@@ -11,6 +11,7 @@ import {TextField} from '@/components/blocks/TextField/TextField';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useProfile} from '@/hooks/useProfile';
 import {getSportAppearance} from '@/theme/sportAppearance';
+import {getBlurHandler} from '../getBlurHandler';
 import type {SectionProps} from '../SectionProps';
 
 export function SportSection({form: {control}, ref}: SectionProps): ReactElement {
@@ -63,7 +64,7 @@ export function SportSection({form: {control}, ref}: SectionProps): ReactElement
           placeholder={t('activityForm.sport.placeholder')}
           value={sport.value}
           onChangeText={sport.onChange}
-          onBlur={sport.onBlur}
+          onBlur={getBlurHandler(sport)}
           error={formatFieldError(fieldState.error)}
           enterKeyHint="done"
           autoFocus

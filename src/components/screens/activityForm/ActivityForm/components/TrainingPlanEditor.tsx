@@ -13,10 +13,11 @@ import {PlanNumberField} from './PlanNumberField';
 import {RowErrors} from './RowErrors';
 import {TrainingSetFields} from './TrainingSetFields';
 
-function PlanPreview({form}: {form: ActivityFormApi}): ReactElement | null {
+function PlanPreview({form}: {form: ActivityFormApi}): ReactElement {
   const values = useWatch({control: form.control, name: 'trainingPlan'});
   const plan = trainingPlanSchema.safeParse(fillTrainingPlan(values)).data;
-  return plan ? <TrainingChart plan={plan} /> : null;
+  // The fixed height keeps the fields still while a value is being retyped.
+  return <View className="h-16">{plan && <TrainingChart plan={plan} />}</View>;
 }
 
 export function TrainingPlanEditor({form}: {form: ActivityFormApi}): ReactElement {
@@ -28,6 +29,7 @@ export function TrainingPlanEditor({form}: {form: ActivityFormApi}): ReactElemen
 
   return (
     <View className="gap-3 py-4">
+      <PlanPreview form={form} />
       <View className="flex-row items-end gap-2">
         <PlanNumberField
           form={form}
@@ -60,7 +62,6 @@ export function TrainingPlanEditor({form}: {form: ActivityFormApi}): ReactElemen
           onPress={() => append(DEFAULT_TRAINING_SET, {shouldFocus: false})}
         />
       )}
-      <PlanPreview form={form} />
     </View>
   );
 }
