@@ -15,6 +15,7 @@ import {
 } from './browserAdapters';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {BrowserMapView} from './map/BrowserMapView';
+import './preview.css';
 
 const dependencies: AppDependencies = {
   billing: new FakeBilling(),

@@ -3,6 +3,7 @@ import {cleanup} from '@testing-library/react-native';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
   connectFirestoreEmulator,
+  deleteDoc,
   doc,
   type Firestore,
   getDocFromServer,
@@ -40,4 +41,8 @@ export function writeDocument(path: string, data: object) {
 export async function readDocument(path: string) {
   const snapshot = await getDocFromServer(doc(ownerFirestore, path));
   return snapshot.data();
+}
+
+export function deleteDocument(path: string) {
+  return deleteDoc(doc(ownerFirestore, path));
 }

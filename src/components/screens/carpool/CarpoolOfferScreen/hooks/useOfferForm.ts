@@ -7,7 +7,7 @@ import {subMinutes} from 'date-fns';
 import {pick} from 'es-toolkit';
 import {randomUUID} from 'expo-crypto';
 import {useState} from 'react';
-import {type DefaultValues, useForm, type UseFormReturn} from 'react-hook-form';
+import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useAction} from '@/hooks/useAction';
@@ -28,10 +28,7 @@ interface OfferFormController {
   isSaving: boolean;
 }
 
-function getDefaultValues(
-  activity: Activity,
-  offer: CarpoolOffer | null,
-): DefaultValues<OfferValues> {
+function getDefaultValues(activity: Activity, offer: CarpoolOffer | null): OfferValues {
   if (offer) {
     return {
       ...pick(offer, ['activityId', 'fromLabel', 'fromLat', 'fromLon', 'seats']),
