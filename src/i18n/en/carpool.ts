@@ -51,7 +51,7 @@ export const carpool = {
     editTitle: 'Edit my ride',
     from: 'Leaving from',
     fromPlaceholder: 'Town, station or address',
-    fromHint: 'Only the people taking part see it. A public place works best.',
+    fromHint: 'Only participants see it. A public place is best.',
     time: 'Departure time',
     seats: 'Seats',
     seatsHint: 'For passengers, not counting yours.',

@@ -25,6 +25,8 @@ interface IconButtonProps {
   hasDot?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Lets a disabled button take a tap, to say why it is disabled. */
+  onDisabledPress?: () => void;
   className?: string;
 }
 
@@ -37,15 +39,19 @@ export function IconButton({
   hasDot = false,
   isBusy = false,
   isDisabled = false,
+  onDisabledPress,
   className,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
+  const isInert = isBusy || (isDisabled && !onDisabledPress);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      aria-disabled={isDisabled}
+      // `disabled={false}` would override `aria-disabled`.
+      disabled={isInert || undefined}
+      onPress={() => (isDisabled ? onDisabledPress?.() : onPress())}
       pressedScale={0.92}
       className={twMerge('h-11 w-11', className)}
     >

@@ -2,7 +2,7 @@ import {messageBodySchema} from '@sillage/domain/chat/message';
 import {atom, useAtom} from 'jotai';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {BottomBar} from '@/components/blocks/BottomBar/BottomBar';
 import {FieldError} from '@/components/blocks/FieldError/FieldError';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
@@ -45,16 +45,6 @@ export function Composer({threadId, onSend}: ComposerProps): ReactElement {
     }
   }
 
-  const sendButton = (
-    <IconButton
-      variant="primary"
-      icon="arrow-up"
-      label={t('chat.composer.send')}
-      isDisabled={!isOnline || draft === ''}
-      onPress={handleSend}
-    />
-  );
-
   return (
     <BottomBar>
       <FieldError
@@ -69,14 +59,14 @@ export function Composer({threadId, onSend}: ComposerProps): ReactElement {
           onChangeText={handleChangeText}
           className="max-h-32 flex-1 rounded-[22px] border border-border bg-canvas px-4 py-2.5"
         />
-        {isOnline ? (
-          sendButton
-        ) : (
-          // The button is disabled, so its wrapper takes the tap and says why.
-          <Pressable accessible={false} tabIndex={-1} onPress={checkOnline}>
-            {sendButton}
-          </Pressable>
-        )}
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label={t('chat.composer.send')}
+          isDisabled={!isOnline || draft === ''}
+          onPress={handleSend}
+          onDisabledPress={checkOnline}
+        />
       </View>
     </BottomBar>
   );

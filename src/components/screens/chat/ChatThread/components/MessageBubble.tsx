@@ -54,30 +54,21 @@ export function MessageBubble({
       )}
     >
       {!isOwn && isFirstOfSequence && (
-        <Text
-          variant="label"
-          color={senderAlias === null ? 'muted' : getAvatarColor(senderAlias)}
-          numberOfLines={1}
-          className="font-bold"
-        >
-          {senderName}
-        </Text>
+        <View className="flex-row items-baseline gap-2">
+          <Text
+            variant="label"
+            color={senderAlias === null ? 'muted' : getAvatarColor(senderAlias)}
+            numberOfLines={1}
+            className="shrink font-bold"
+          >
+            {senderName}
+          </Text>
+          <Text variant="caption" color="muted" className="text-[12px]">
+            {time}
+          </Text>
+        </View>
       )}
-      <View className="flex-row flex-wrap items-end gap-x-2.5">
-        <LinkedText color={isFilled ? 'onPrimary' : bodyColor} className="max-w-full">
-          {content}
-        </LinkedText>
-        <Text
-          variant="caption"
-          color={isFilled ? 'onPrimary' : 'muted'}
-          className={twMerge(
-            'ml-auto text-[11px] leading-[16px]',
-            isFilled ? 'opacity-80' : 'opacity-100',
-          )}
-        >
-          {time}
-        </Text>
-      </View>
+      <LinkedText color={isFilled ? 'onPrimary' : bodyColor}>{content}</LinkedText>
     </Pressable>
   );
 }

@@ -45,6 +45,11 @@ function MessageRowContent({
           </View>
         )}
         <View className={isOwn ? 'flex-1 items-end gap-1 pl-14' : 'flex-1 items-start gap-1 pr-8'}>
+          {isOwn && isFirstOfSequence && (
+            <Text aria-hidden variant="caption" color="muted" className="-mb-0.5 text-[12px]">
+              {formatter.formatTime(message.sentAt)}
+            </Text>
+          )}
           <MessageBubble
             message={message}
             text={text || t('chat.link.shared')}
@@ -53,6 +58,11 @@ function MessageRowContent({
             onOpenMenu={hasMenu ? () => onOpenMenu(message) : undefined}
           />
           {activityId !== null && <LinkedActivityCard activityId={activityId} />}
+          {message.status === 'sending' && (
+            <Text aria-hidden variant="caption" color="muted" className="text-[12px]">
+              {t('chat.sending')}
+            </Text>
+          )}
           {isFailed && (
             <Touchable
               onPress={() => onOpenMenu(message)}
