@@ -4,6 +4,9 @@ import {Icon} from '@/components/blocks/Icon/Icon';
 import {Text} from '@/components/blocks/Text/Text';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 
+/** A longer title, such as a region's name, is set smaller so that it fits one line. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 interface TabHeaderProps {
   title: string;
   /** A small line above the title. */
@@ -21,7 +24,12 @@ export function TabHeader({title, overline, onTitlePress, trailing}: TabHeaderPr
         </Text>
       )}
       <View className="flex-row items-center gap-1">
-        <Text role="heading" variant="title" numberOfLines={1} className="shrink">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={1}
+          className="shrink"
+        >
           {title}
         </Text>
         {onTitlePress && <Icon name="chevron-down" size={24} />}

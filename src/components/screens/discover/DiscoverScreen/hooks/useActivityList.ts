@@ -1,12 +1,7 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import {hasStarted} from '@sillage/domain/activities/schedule';
 import type {ActivitySearch} from '@sillage/domain/discover/activitySearch';
-import {
-  type ActivityCursor,
-  type ActivityPage,
-  isPageCapped,
-  LIST_PAGING,
-} from '@sillage/domain/discover/paging';
+import {type ActivityPage, isPageCapped, LIST_PAGING} from '@sillage/domain/discover/paging';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -14,9 +9,9 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {uniqBy} from 'es-toolkit';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {PAGING_OPTIONS} from '@/utils/paging';
 import {useSearchKey} from './useSearchKey';
 
 export type ActivityPages = InfiniteData<ActivityPage>;
@@ -26,8 +21,7 @@ export interface ActivityList {
   activities: Activity[];
   /** False after a capped or failed page: the member then asks for the next one. */
   isPagingAutomatic: boolean;
-  isRefreshing: boolean;
-  refreshList: () => Promise<void>;
+  refreshList: () => Promise<unknown>;
 }
 
 /** An activity that was rescheduled between two reads can be in two pages. */
@@ -39,26 +33,19 @@ export function listUpcomingActivities(pages: ActivityPage[], now: Date): Activi
 export function useActivityList(search: ActivitySearch, now: Date): ActivityList {
   const {discoverService, clock} = useDependencies();
   const queryClient = useQueryClient();
-  const checkOnline = useOnlineGuard();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const queryKey = useSearchKey('discoverList', search);
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({pageParam: cursor}) =>
       discoverService.fetchPage({search, now: clock.getNow(), cursor, policy: LIST_PAGING}),
-    initialPageParam: null as ActivityCursor | null,
-    getNextPageParam: ({nextCursor}) => nextCursor,
+    ...PAGING_OPTIONS,
   });
 
   const pages = query.data?.pages;
   const lastPage = pages?.at(-1);
   const activities = useMemo(() => listUpcomingActivities(pages ?? [], now), [pages, now]);
 
-  async function refreshList(): Promise<void> {
-    if (!checkOnline()) {
-      return;
-    }
-    setIsRefreshing(true);
+  function refreshList(): Promise<unknown> {
     // A refetch reads every loaded page again, and only the first is in view.
     queryClient.setQueryData<ActivityPages>(
       queryKey,
@@ -66,15 +53,13 @@ export function useActivityList(search: ActivitySearch, now: Date): ActivityList
       {updatedAt: query.dataUpdatedAt},
     );
     void queryClient.invalidateQueries({queryKey: ['discoverCounts']});
-    await query.refetch();
-    setIsRefreshing(false);
+    return query.refetch();
   }
 
   return {
     query,
     activities,
     isPagingAutomatic: lastPage !== undefined && !isPageCapped(lastPage) && !query.isError,
-    isRefreshing: isRefreshing && !query.isPaused,
     refreshList,
   };
 }

@@ -7,6 +7,7 @@ import {Button} from '@/components/blocks/Button/Button';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
 import {useColors} from '@/hooks/useColors';
 import {useFormatter} from '@/hooks/useFormatter';
+import {usePullToRefresh} from '@/hooks/usePullToRefresh';
 import type {ActivityList} from '../../hooks/useActivityList';
 import {groupByDay, type ListItem} from '../../utils/groupByDay';
 import type {ResultsProps} from '../discoverProps';
@@ -32,6 +33,7 @@ export function ResultList({
   const {t} = useTranslation();
   const colors = useColors();
   const formatter = useFormatter();
+  const pullToRefresh = usePullToRefresh(list.refreshList);
   const {query, activities} = list;
   const {timeZone, referencePoint} = discover;
   const items = useMemo(() => groupByDay(activities, timeZone), [activities, timeZone]);
@@ -92,8 +94,7 @@ export function ResultList({
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl
-          refreshing={list.isRefreshing}
-          onRefresh={() => void list.refreshList()}
+          {...pullToRefresh}
           tintColor={colors.muted}
           colors={[colors.primary]}
           progressBackgroundColor={colors.card}

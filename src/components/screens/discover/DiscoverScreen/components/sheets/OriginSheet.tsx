@@ -1,4 +1,5 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
+import {parseCoordinates} from '@sillage/domain/addresses/parseCoordinates';
 import {uniqWith} from 'es-toolkit';
 import {useAtom} from 'jotai';
 import type {ReactElement} from 'react';
@@ -27,8 +28,11 @@ export function OriginSheet({discover, isOpen, onClose}: DiscoverSheetProps): Re
     discover.selectOrigin(area);
   }
 
-  function handleAddressSelect({commune, lat, lon}: AddressResult): void {
-    selectArea({label: commune, point: {lat, lon}});
+  function handleAddressSelect({label, commune, precision, lat, lon}: AddressResult): void {
+    // The label is the typed text for coordinates, and for an address that gave only a commune.
+    const isTypedText =
+      ['commune', 'estimated'].includes(precision) || parseCoordinates(label) !== null;
+    selectArea({label: isTypedText ? commune : label, point: {lat, lon}});
   }
 
   function createRowHandler(select: () => unknown): () => void {
