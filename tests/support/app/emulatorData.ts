@@ -12,6 +12,11 @@ import {
   terminate,
 } from 'firebase/firestore';
 
+// A terminated client can leave its last long poll open, which would keep Jest from exiting.
+const requestController = new AbortController();
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (input, init) => nodeFetch(input, {signal: requestController.signal, ...init});
+
 const ownerFirestore = getFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'));
 // The emulator lets this token bypass the security rules.
 connectFirestoreEmulator(ownerFirestore, HOST, BACKEND_PORTS.firestore, {mockUserToken: 'owner'});
@@ -27,7 +32,10 @@ afterEach(async () => {
   cleanup();
   await Promise.all(openClients.splice(0).map(closeClient));
 });
-afterAll(() => closeClient(ownerFirestore));
+afterAll(async () => {
+  await closeClient(ownerFirestore);
+  requestController.abort();
+});
 
 export function closeAfterTest(firestore: Firestore) {
   openClients.push(firestore);
