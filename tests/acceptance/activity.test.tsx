@@ -33,7 +33,7 @@ test('4. Gated messaging: a pending member has no Chat button and cannot read me
   await userEvent.press(await screen.findByRole('button', {name: 'Ask to join'}));
   await userEvent.press(await screen.findByRole('button', {name: 'Send request'}));
 
-  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  expect(await screen.findByText(/Waiting for the organiser/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Chat/})).not.toBeOnTheScreen();
   const messages = collection(member.firebase.firestore, `activities/${activityId}/messages`);
   await expect(getDocsFromServer(messages)).rejects.toMatchObject({code: 'permission-denied'});

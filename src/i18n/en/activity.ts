@@ -2,7 +2,7 @@ export const activity = {
   badges: {
     accepted: 'You’re in',
     organiser: 'Your activity',
-    pending: 'Request sent',
+    pending: 'Pending',
   },
   figures: {
     distance: 'Distance',

@@ -4,7 +4,7 @@ export const activity: typeof english = {
   badges: {
     accepted: 'Tu en es',
     organiser: 'Tu organises',
-    pending: 'Demande envoyée',
+    pending: 'En attente',
   },
   figures: {
     distance: 'Distance',

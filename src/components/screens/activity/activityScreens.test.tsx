@@ -27,7 +27,7 @@ describe('ActivityDetailScreen', () => {
     await userEvent.paste(await screen.findByLabelText('Note (optional)'), ' 10 km in an hour ');
     await pressButton('Send request');
 
-    await screen.findByText('Request sent');
+    await screen.findByText(/Waiting for the organiser/);
     const request = await readDocument(`activities/${activityId}/participations/${member.uid}`);
     expect(request).toMatchObject({note: '10 km in an hour'});
   });
@@ -153,6 +153,7 @@ describe('RequestsScreen', () => {
     await pressButton('Block Nora');
     await pressButton('Block');
 
+    await screen.findByText('You blocked Nora.');
     expect(await screen.findByText('No request waiting')).toBeOnTheScreen();
   });
 
