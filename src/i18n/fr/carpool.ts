@@ -34,7 +34,7 @@ export const carpool: typeof english = {
     declined: 'Demande refusée.',
   },
   cancelOffer: {
-    action: 'Annuler le trajet',
+    action: 'Annuler',
     title: 'Annuler ton trajet\u202F?',
     message: 'Tes passagers et les personnes en attente d’une place seront prévenus.',
     confirm: 'Oui, l’annuler',

@@ -22,7 +22,7 @@ export const chat: typeof english = {
     blank: 'Écris d’abord un message.',
   },
   failed: {
-    hint: 'Non envoyé. Touche pour réessayer.',
+    hint: 'Non envoyé. Réessayer\u202F?',
     title: 'Message non envoyé',
     discard: 'Supprimer ce message',
   },

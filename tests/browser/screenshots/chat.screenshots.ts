@@ -6,6 +6,7 @@ import {range} from 'es-toolkit';
 import {type DocumentReference, getFirestore} from 'firebase-admin/firestore';
 
 import {captureScreen} from '../support/captureScreen';
+import {setOffline} from '../support/connection';
 import {test} from '../support/fixtures';
 import {storeJoinedActivity} from '../support/storeJoinedActivity';
 
@@ -58,9 +59,9 @@ test('empty, failed and offline chat', async ({openApp, t, consoleMonitor}) => {
   await expect(page.getByText(t('chat.failed.hint'))).toBeVisible();
   await captureScreen(page, 'chat/failed');
 
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await input.fill('Plus de réseau dans la montée, je vous attends au col près de la croix.');
-  await page.getByRole('button', {name: t('chat.composer.send')}).click({force: true});
+  await page.getByRole('button', {name: t('chat.composer.send')}).click();
   await expect(page.getByText(t('errors.offline'))).toBeVisible();
   await captureScreen(page, 'chat/offline');
 });

@@ -46,7 +46,7 @@ function OfferCardContent({
       <RideTimeline offer={offer} startAt={startAt} timeZone={timeZone} />
       <Divider className="my-3" />
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
-        <View className="min-w-[150px] flex-1 flex-row items-center gap-3">
+        <View className="min-w-[136px] flex-1 flex-row items-center gap-3">
           <Avatar name={offer.driverAlias} />
           <View className="flex-1">
             <Text variant="bodyStrong" numberOfLines={1}>
