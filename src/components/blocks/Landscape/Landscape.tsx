@@ -20,8 +20,8 @@ function Ridges({palette}: Pick<LandscapeProps, 'palette'>): ReactElement {
         fill={palette.peaks}
       />
       <Path d="M144 62 208 144 176 196 150 140 158 110Z" fill={palette.ground} opacity={0.14} />
-      <Path d="M0 208C50 176 104 172 166 198S300 212 390 184V290H0Z" fill={palette.hills} />
-      <Path d="M0 252C70 226 130 230 200 248S330 266 390 244V302H0Z" fill={palette.ground} />
+      <Path d="M0 208C50 176 104 172 166 198S300 212 390 184h2V290H0Z" fill={palette.hills} />
+      <Path d="M0 252C70 226 130 230 200 248S330 266 390 244h4V302H0Z" fill={palette.ground} />
     </>
   );
 }
