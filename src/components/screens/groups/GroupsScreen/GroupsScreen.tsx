@@ -36,7 +36,8 @@ export function GroupsScreen(): ReactElement {
   const myGroupsQuery = useMyGroups();
   const results = useGroupResults(search, origin.point);
   const pullToRefresh = usePullToRefresh(results.refetch);
-  const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], search !== null);
+  const isSearching = search !== null;
+  const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], isSearching);
 
   const openGroup = useCallback(
     (group: Group) => {
@@ -94,13 +95,13 @@ export function GroupsScreen(): ReactElement {
           maintainVisibleContentPosition={{disabled: true}}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={{paddingTop: search ? 8 : 0, paddingBottom: 16}}
+          contentContainerStyle={{paddingTop: isSearching ? 8 : 0, paddingBottom: 16}}
           {...pullToRefresh}
           onEndReached={results.canAutoLoad ? results.loadMore : undefined}
           ListFooterComponent={
             <ResultsFooter
               results={results}
-              emptyCause={getEmptyCause(rows, search !== null)}
+              emptyCause={getEmptyCause(rows, isSearching)}
               onCreate={handleCreate}
             />
           }
