@@ -54,7 +54,7 @@ export const activityForm: typeof english = {
   meetingPoint: {
     label: 'Point de rendez-vous',
     choose: 'Choisir le rendez-vous',
-    privacy: 'Point exact réservé aux personnes acceptées',
+    privacy: 'Point exact masqué avant acceptation',
     locating: 'Recherche de ta position…',
     currentLocation: 'Utiliser ma position',
     dropPin: 'Placer un repère sur la carte',

@@ -145,7 +145,7 @@ test('edit form', async ({openApp, t}) => {
   const page = await openApp({member: TEST_LOGINS.camille, path});
   await getButton(page, t('common.edit')).click();
   await page.getByRole('textbox', {name: t('activityForm.distance')}).fill('21,1');
-  await expect(page.getByText(t('activityForm.edit.notice', {count: 2}))).toBeVisible();
+  await expect(page.getByText(t('activityForm.edit.notice', {count: 3}))).toBeVisible();
   await captureScreen(page, 'activityForm/edit');
 
   await getButton(page, t('common.close')).click();
