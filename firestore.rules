@@ -101,8 +101,10 @@ service cloud.firestore {
         && categories.size() <= allCategories.size();
     }
 
-    function isOwnNewMessage(message) {
+    // The id follows `idSchema`: a report could not name a message with any other id.
+    function isOwnNewMessage(messageId, message) {
       return isActiveOwner(message.senderId)
+        && messageId.matches('[A-Za-z0-9][\\w-]{0,127}')
         && message.keys().hasOnly(['senderId', 'senderAlias', 'body', 'sentAt'])
         && message.senderAlias == getOwnProfile().alias
         && isText(message.body, 2000)
@@ -227,7 +229,7 @@ service cloud.firestore {
         allow read: if isAccepted(activityId);
         allow create: if isAccepted(activityId)
           && isChatWritable()
-          && isOwnNewMessage(request.resource.data);
+          && isOwnNewMessage(messageId, request.resource.data);
       }
 
       match /carpoolOffers/{offerId} {
@@ -253,7 +255,7 @@ service cloud.firestore {
       match /messages/{messageId} {
         allow read: if isGroupMember(groupId);
         allow create: if isGroupMember(groupId)
-          && isOwnNewMessage(request.resource.data);
+          && isOwnNewMessage(messageId, request.resource.data);
       }
     }
   }

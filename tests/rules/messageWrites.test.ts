@@ -73,6 +73,16 @@ describe.each([
     },
   );
 
+  test.each([
+    [ALLOWED, 'a uuid', randomUUID()],
+    [DENIED, 'a space', 'first message'],
+    [DENIED, '129 characters', 'a'.repeat(129)],
+  ])('is %s with %s in its id', async (expectedOutcome, _description, messageId) => {
+    const reference = doc(connectSignedIn(uid), threadPath, 'messages', messageId);
+
+    expect(await getOutcome(setDoc(reference, buildMessage(uid)))).toBe(expectedOutcome);
+  });
+
   test('cannot be overwritten', () =>
     expectAllowedOnlyFor([], (firestore, viewerId) =>
       setDoc(doc(firestore, threadPath, 'messages/first'), buildMessage(viewerId)),
