@@ -7,6 +7,6 @@ export function getAvatarColor(name: string): ColorToken {
 }
 
 export function getCoverPalette(groupId: string): LandscapePalette {
-  const {forest, lake, canyon, heather} = LANDSCAPE_PALETTES;
-  return pickByHash([forest, lake, canyon, heather], groupId);
+  const {canyon, dusk, forest, glacier, heather, lake, meadow} = LANDSCAPE_PALETTES;
+  return pickByHash([glacier, heather, forest, meadow, dusk, canyon, lake], groupId);
 }

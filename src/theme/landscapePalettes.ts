@@ -36,4 +36,7 @@ export const LANDSCAPE_PALETTES = {
   lake: createDaylightPalette('#CBE3F4', '#8FB9DC', '#558EBF', '#245C8F'),
   canyon: createDaylightPalette('#FBDDBF', '#EBAA7C', '#CF7848', '#964620'),
   heather: createDaylightPalette('#E8D7EF', '#BF9FD1', '#946BAE', '#5F3A7C'),
+  glacier: createDaylightPalette('#D3EEF0', '#93CCD2', '#52A1AB', '#1E6B78'),
+  meadow: createDaylightPalette('#F3EDC4', '#CFCB7E', '#9BA54C', '#5A7029'),
+  dusk: createDaylightPalette('#FBDDDD', '#E5A3AB', '#BD6B80', '#7D3552'),
 } satisfies Record<string, LandscapePalette>;

@@ -52,7 +52,10 @@ test('group administration', async ({openApp, t}) => {
   await expect(page.getByText(t('groups.list.requests', {count: 3}))).toBeVisible();
   await captureScreen(page, 'groups/tab-admin');
 
-  await page.getByRole('button', {name: /^Randonneurs du Lac/}).click();
+  await page
+    .getByRole('button', {name: /^Randonneurs du Lac/})
+    .first()
+    .click();
   await expect(page.getByText(t('common.membersOnly')).first()).toBeAttached();
   await captureScreen(page, 'groups/page-admin');
 

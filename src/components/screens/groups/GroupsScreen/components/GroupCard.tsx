@@ -32,11 +32,18 @@ export const GroupCard = memo(function GroupCard({
 
   return (
     <Card onPress={() => onOpen(group)} className="mx-4 mb-3 p-0">
-      <Landscape
-        palette={getCoverPalette(group.id)}
-        isPanorama
-        className="aspect-[3/1] w-full rounded-t-card"
-      />
+      <View>
+        <Landscape
+          palette={getCoverPalette(group.id)}
+          isPanorama
+          className="aspect-[3/1] w-full rounded-t-card"
+        />
+        <Badge
+          icon={GROUP_KIND_ICONS[group.kind]}
+          label={t(`groups.kinds.${group.kind}`)}
+          className="absolute bottom-3 right-3 bg-card"
+        />
+      </View>
       <View className="gap-0.5 px-4 pb-4 pt-3">
         <Text variant="cardTitle" numberOfLines={2}>
           {group.name}
@@ -50,11 +57,6 @@ export const GroupCard = memo(function GroupCard({
           </Text>
         )}
       </View>
-      <Badge
-        icon={GROUP_KIND_ICONS[group.kind]}
-        label={t(`groups.kinds.${group.kind}`)}
-        className="absolute left-3 top-3 bg-card"
-      />
     </Card>
   );
 });
