@@ -17,7 +17,7 @@ export function IosDatePicker(props: DatePickerProps): ReactElement {
       renderInput={(draft, setDraft) => (
         <DateTimePicker
           mode={props.mode}
-          // The inline calendar edits the time in a popover, which would open behind the sheet.
+          // The wheels set the date and the time together; the calendar hides the time in a popover.
           display={props.mode === 'date' ? 'inline' : 'spinner'}
           value={draft}
           timeZoneName={props.timeZone}

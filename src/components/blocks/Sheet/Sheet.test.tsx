@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {renderBlock} from '@tests/support/renderBlock';
 import {useState} from 'react';
 import {Button} from '@/components/blocks/Button/Button';
@@ -41,6 +41,15 @@ test('removes its content after Close', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Close'}));
 
   expect(screen.queryByText('Ask to join')).toBeNull();
+});
+
+test('removes its content when the closing animation never reports its end', async () => {
+  await openSheet();
+  fireEvent(screen.UNSAFE_getByProps({enablePanDownToClose: true, accessible: false}), 'change', 0);
+
+  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  await waitFor(() => expect(screen.queryByText('Ask to join')).toBeNull());
 });
 
 test('updates a controlled input whose state is outside the sheet', async () => {

@@ -1,14 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Overlay} from '@/components/blocks/Overlay/Overlay';
 import {Portal} from '@/components/blocks/Portal/Portal';
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetBackground, SheetHandle} from './SheetChrome';
 import {SheetContent, type SheetContentProps} from './SheetContent';
 import {useBackHandler} from './useBackHandler';
+import {useBlurHandler} from './useBlurHandler';
+import {useSheetPresence} from './useSheetPresence';
 
 const TOP_MARGIN = 24;
 
@@ -18,20 +19,10 @@ const TOP_MARGIN = 24;
  */
 export function Sheet(props: SheetContentProps): ReactElement | null {
   const {isOpen, onClose, title} = props;
-  const sheetRef = useRef<BottomSheet>(null);
+  const {isMounted, openingCount, sheetRef, handleIndexChange} = useSheetPresence(isOpen);
   const animatedIndex = useSharedValue(-1);
   const topInset = useSafeAreaInsets().top + TOP_MARGIN;
   const {height} = useWindowDimensions();
-  // Keeps the sheet mounted during its closing animation.
-  const [isExpanded, setIsExpanded] = useState(false);
-
-  useEffect(() => {
-    if (isOpen) {
-      sheetRef.current?.snapToIndex(0);
-    } else {
-      sheetRef.current?.close();
-    }
-  }, [isOpen, isExpanded]);
 
   useEffect(() => {
     if (!isOpen) {
@@ -42,49 +33,43 @@ export function Sheet(props: SheetContentProps): ReactElement | null {
   }, [isOpen]);
 
   useBackHandler(isOpen, onClose);
+  // A tapped push opens its screen under the sheet.
+  useBlurHandler(isOpen, onClose);
 
-  function handleClosed(): void {
-    setIsExpanded(false);
-    if (isOpen) {
-      onClose();
-    }
-  }
-
-  if (!isOpen && !isExpanded) {
+  if (!isMounted) {
     return null;
   }
   return (
     <Portal>
-      <Overlay isModal>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={StyleSheet.absoluteFill}
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, {pointerEvents: isOpen ? 'auto' : 'none'}]}
+      >
+        <SheetBackdrop animatedIndex={animatedIndex} onPress={onClose} />
+        <BottomSheet
+          key={openingCount}
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          topInset={topInset}
+          maxDynamicContentSize={height - topInset}
+          enablePanDownToClose
+          enableContentPanningGesture={props.isScrollable}
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={handleIndexChange}
+          onClose={isOpen ? onClose : undefined}
         >
-          <SheetBackdrop animatedIndex={animatedIndex} onPress={onClose} />
-          <BottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={animatedIndex}
-            topInset={topInset}
-            maxDynamicContentSize={height - topInset}
-            enablePanDownToClose
-            enableContentPanningGesture={props.isScrollable}
-            enableBlurKeyboardOnGesture
-            keyboardBlurBehavior="restore"
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-            onChange={(index) => setIsExpanded(index >= 0)}
-            onClose={handleClosed}
-          >
-            <SheetContent {...props} />
-          </BottomSheet>
-        </View>
-      </Overlay>
+          <SheetContent {...props} />
+        </BottomSheet>
+      </View>
     </Portal>
   );
 }

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
-import {Overlay} from '@/components/blocks/Overlay/Overlay';
 import {Text} from '@/components/blocks/Text/Text';
 import {SHADOWS} from '@/theme/shadows';
 
@@ -44,21 +43,19 @@ export function Toast({tone, message, onDismiss}: ToastProps): ReactElement {
   }, [message, onDismiss, progress]);
 
   return (
-    <Overlay isModal={false}>
-      <Animated.View style={[styles.container, {top: insets.top + 8}, transitionStyle]}>
-        <View
-          accessible
-          role="alert"
-          className={`max-w-full flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tone === 'error' ? 'bg-danger' : 'bg-foreground'}`}
-          style={SHADOWS.floating}
-        >
-          <Icon name={ICONS[tone]} size={20} color="canvas" />
-          <Text variant="control" color="canvas" className="shrink">
-            {message}
-          </Text>
-        </View>
-      </Animated.View>
-    </Overlay>
+    <Animated.View style={[styles.container, {top: insets.top + 8}, transitionStyle]}>
+      <View
+        accessible
+        role="alert"
+        className={`max-w-full flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tone === 'error' ? 'bg-danger' : 'bg-foreground'}`}
+        style={SHADOWS.floating}
+      >
+        <Icon name={ICONS[tone]} size={20} color="canvas" />
+        <Text variant="control" color="canvas" className="shrink">
+          {message}
+        </Text>
+      </View>
+    </Animated.View>
   );
 }
 
