@@ -35,9 +35,9 @@ export async function chooseMeetingPoint(query: string, resultName: RegExp) {
 /** The wheels open on one hour. */
 async function chooseSeventyMinutes() {
   await pressButton('Duration');
-  await screen.findByRole('slider', {name: 'Minutes'});
+  await screen.findByRole('adjustable', {name: 'Minutes'});
   range(10).forEach(() =>
-    fireEvent(screen.getByRole('slider', {name: 'Minutes'}), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', {name: 'Minutes'}), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},
     }),
   );

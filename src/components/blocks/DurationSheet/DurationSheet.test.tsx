@@ -13,7 +13,7 @@ async function renderAndAddOneHour() {
       onChange={onChange}
     />,
   );
-  fireEvent(screen.getByRole('slider', {name: 'Hours'}), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', {name: 'Hours'}), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},
   });
   return onChange;

@@ -37,7 +37,8 @@ export function NumberWheel({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the increment and decrement gestures to this role only, not to `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={values[0]}
       aria-valuemax={values.at(-1)}

@@ -23,7 +23,8 @@ export function Figure({
   className,
 }: FigureProps): ReactElement {
   return (
-    <View accessible className={className}>
+    // Only a label needs grouping: inside a card, TalkBack would stop on each figure.
+    <View accessible={label !== undefined} className={className}>
       {label !== undefined && (
         <Text variant="caption" color="muted">
           {label}

@@ -26,7 +26,7 @@ interface PaletteProps {
 export function Palette({scheme, children}: PaletteProps): ReactElement {
   return (
     <ColorSchemeContext value={scheme}>
-      <View className="flex-1" style={VARIABLES[scheme]}>
+      <View className="flex-1 bg-canvas" style={VARIABLES[scheme]}>
         {children}
       </View>
     </ColorSchemeContext>

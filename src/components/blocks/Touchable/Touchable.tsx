@@ -10,6 +10,9 @@ import Animated, {
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** A touch that starts a scroll is cancelled within this delay, so it dims nothing. */
+const PRESS_IN_DELAY_MS = 50;
+
 interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
@@ -31,6 +34,7 @@ export function Touchable({pressedScale = 0.97, style, ...props}: TouchableProps
   return (
     <AnimatedPressable
       role="button"
+      unstable_pressDelay={PRESS_IN_DELAY_MS}
       onPressIn={() => progress.set(withTiming(1, {duration: 80}))}
       onPressOut={() => progress.set(withTiming(0, {duration: 160}))}
       style={[style, feedbackStyle]}
