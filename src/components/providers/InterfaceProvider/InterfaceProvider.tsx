@@ -6,6 +6,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Palette} from '@/components/blocks/Palette/Palette';
 import {PortalHost} from '@/components/blocks/Portal/PortalHost';
 import {ConfirmationProvider} from '@/components/providers/ConfirmationProvider/ConfirmationProvider';
+import {FormatterProvider} from '@/components/providers/FormatterProvider/FormatterProvider';
 import {ToastProvider} from '@/components/providers/ToastProvider/ToastProvider';
 
 /**
@@ -20,14 +21,16 @@ export function InterfaceProvider({children}: {children: ReactNode}): ReactEleme
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Palette scheme={colorScheme === 'dark' ? 'dark' : 'light'}>
-            <ToastProvider>
-              {/* Two hosts: a screen's sheet can request a confirmation, which opens above it. */}
-              <PortalHost>
-                <ConfirmationProvider>
-                  <PortalHost>{children}</PortalHost>
-                </ConfirmationProvider>
-              </PortalHost>
-            </ToastProvider>
+            <FormatterProvider>
+              <ToastProvider>
+                {/* Two hosts: a screen's sheet can request a confirmation, which opens above it. */}
+                <PortalHost>
+                  <ConfirmationProvider>
+                    <PortalHost>{children}</PortalHost>
+                  </ConfirmationProvider>
+                </PortalHost>
+              </ToastProvider>
+            </FormatterProvider>
           </Palette>
         </KeyboardProvider>
       </SafeAreaProvider>
