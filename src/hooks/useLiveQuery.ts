@@ -1,6 +1,7 @@
 import {hashKey, type QueryKey, skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {z} from 'zod';
 import {failedListenerCountAtom} from '@/state/sessionAtoms';
 import type {Observer, Unsubscribe} from '@/types/Observer';
 import {getErrorReason} from '@/utils/errors/readError';
@@ -23,6 +24,11 @@ export interface LiveQuery<Data> {
   refetch: () => void;
 }
 
+/** A refusal or an unreadable document: the server has answered, so the app is not offline. */
+function isFinalError(error: Error): boolean {
+  return error instanceof z.ZodError || getErrorReason(error) === 'not_allowed';
+}
+
 /** Feeds a query from a Firestore listener while the component is mounted. */
 export function useLiveQuery<Data>({
   queryKey,
@@ -37,8 +43,8 @@ export function useLiveQuery<Data>({
   const queryHash = hashKey(queryKey);
   const error = isEnabled && failure?.queryHash === queryHash ? failure.error : null;
 
-  const startListener = useEffectEvent(() =>
-    subscribe({
+  function startListener(): Unsubscribe {
+    return subscribe({
       next(value) {
         queryClient.setQueryData<Data>(queryKey, () => value);
         setFailure(null);
@@ -49,14 +55,23 @@ export function useLiveQuery<Data>({
         }
         setFailure({queryHash, error: listenerError});
       },
-    }),
+    });
+  }
+
+  // Not useEffectEvent: React 19.2 never updates it in a memoised component, such as a recycled row.
+  const startListenerRef = useRef(startListener);
+  useLayoutEffect(() => {
+    startListenerRef.current = startListener;
+  });
+
+  useEffect(
+    () => (isEnabled ? startListenerRef.current() : undefined),
+    [queryHash, isEnabled, attemptCount],
   );
 
-  useEffect(() => (isEnabled ? startListener() : undefined), [queryHash, isEnabled, attemptCount]);
-
-  // A failed listener never recovers by itself. A refusal is final; anything else is retried.
+  // A failed listener never recovers by itself. Unless its error is final, it is retried.
   useEffect(() => {
-    if (!error || getErrorReason(error) === 'not_allowed') {
+    if (!error || isFinalError(error)) {
       return undefined;
     }
     setFailedListenerCount((count) => count + 1);

@@ -1,4 +1,5 @@
 import {disableNetwork, doc, enableNetwork, onSnapshot} from 'firebase/firestore';
+import {AppState} from 'react-native';
 import type {NetworkMonitor} from '@/adapters/network/NetworkMonitor';
 import type {Unsubscribe} from '@/types/Observer';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
@@ -42,7 +43,15 @@ export class ConnectionService {
         reportState();
       },
     );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // Retries fail while the system blocks a background app; a restart resets their backoff.
+      if (state === 'active' && this.isDeviceConnected && !isServerReachable) {
+        void disableNetwork(firestore);
+        void enableNetwork(firestore);
+      }
+    });
     return () => {
+      subscription.remove();
       unsubscribeFromNetwork();
       unsubscribeFromServer();
     };

@@ -1,3 +1,4 @@
+import {attempt} from 'es-toolkit';
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -14,6 +15,16 @@ import type {Observer, Unsubscribe} from '@/types/Observer';
 
 function parseSnapshot<Model>(snapshot: DocumentSnapshot, schema: z.ZodType<Model>): Model {
   return schema.parse({...snapshot.data({serverTimestamps: 'estimate'}), id: snapshot.id});
+}
+
+/** An exception that escapes a snapshot callback is fatal in a release build. */
+function emitParsedValue<Value>(observer: Observer<Value>, parseValue: () => Value): void {
+  const [error, result] = attempt<{value: Value}, Error>(() => ({value: parseValue()}));
+  if (result) {
+    observer.next(result.value);
+  } else {
+    observer.error(error);
+  }
 }
 
 export async function fetchDocument<Model>(
@@ -43,7 +54,9 @@ export function watchDocument<Model>(
     {includeMetadataChanges: true},
     (snapshot) => {
       if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) {
-        observer.next(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
+        emitParsedValue(observer, () =>
+          snapshot.exists() ? parseSnapshot(snapshot, schema) : null,
+        );
       }
     },
     observer.error,
@@ -61,7 +74,7 @@ export function watchDocuments<Model>(
     {includeMetadataChanges: true},
     ({docs, metadata}) => {
       if (!metadata.fromCache) {
-        observer.next(docs.map((snapshot) => parseSnapshot(snapshot, schema)));
+        emitParsedValue(observer, () => docs.map((snapshot) => parseSnapshot(snapshot, schema)));
       }
     },
     observer.error,
