@@ -12,6 +12,7 @@ export class FakePushReceiver implements PushReceiver {
   token = createToken();
   /** The path of the push whose tap launched the app. */
   launchPath: string | null = null;
+  readonly suppressedPaths = new Set<string>();
   private tokenListener: ((token: PushToken) => void) | null = null;
   private tapListener: ((path: string) => void) | null = null;
 
@@ -37,6 +38,11 @@ export class FakePushReceiver implements PushReceiver {
     return () => {
       this.tokenListener = null;
     };
+  }
+
+  suppressPushes(path: string): Unsubscribe {
+    this.suppressedPaths.add(path);
+    return () => this.suppressedPaths.delete(path);
   }
 
   watchTaps(listener: (path: string) => void): Unsubscribe {

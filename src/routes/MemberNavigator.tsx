@@ -29,7 +29,7 @@ import {useLocaleSync} from '@/hooks/useLocaleSync';
 import {usePushRegistration} from '@/hooks/usePushRegistration';
 import {createLinking} from './createLinking';
 import {NavigationRoot} from './NavigationRoot';
-import {FORM_OPTIONS, HEADERLESS_OPTIONS, Stack, STACK_OPTIONS} from './stack';
+import {FORM_OPTIONS, HEADERLESS_OPTIONS, renderKeyedScreen, Stack, STACK_OPTIONS} from './stack';
 import {TabNavigator} from './TabNavigator';
 
 export function MemberNavigator(): ReactElement {
@@ -42,7 +42,7 @@ export function MemberNavigator(): ReactElement {
 
   return (
     <NavigationRoot linking={linking}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderKeyedScreen}>
         <Stack.Group screenOptions={HEADERLESS_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />

@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import {Fragment, type ReactElement} from 'react';
 import {BackButton} from './BackButton';
 import type {StackParams} from './routeParams';
 
@@ -21,3 +22,18 @@ export const FORM_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export const HEADERLESS_OPTIONS: NativeStackNavigationOptions = {headerShown: false};
+
+interface KeyedScreenProps {
+  route: {params?: object};
+  children: ReactElement;
+}
+
+/** A link to the focused screen only replaces its params; the key resets that screen's state. */
+export function renderKeyedScreen({
+  route: {params = {}},
+  children,
+}: KeyedScreenProps): ReactElement {
+  const activityId = 'activityId' in params ? params.activityId : null;
+  const groupId = 'groupId' in params ? params.groupId : null;
+  return <Fragment key={String(activityId ?? groupId)}>{children}</Fragment>;
+}

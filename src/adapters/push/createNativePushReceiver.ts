@@ -8,14 +8,24 @@ function toPushToken({type, data}: Notifications.DevicePushToken): PushToken {
   return pushTokenSchema.parse({platform: type, token: data});
 }
 
+function readPath({request}: Notifications.Notification): string | null {
+  const path = request.content.data?.path;
+  return typeof path === 'string' ? path : null;
+}
+
 export function createNativePushReceiver(): PushReceiver {
+  const suppressedPaths = new Set<string>();
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    async handleNotification(notification) {
+      const isShown = !suppressedPaths.has(readPath(notification) ?? '');
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   if (Platform.OS === 'android') {
@@ -36,15 +46,25 @@ export function createNativePushReceiver(): PushReceiver {
       await Notifications.unregisterForNotificationsAsync();
     },
     watchToken(listener) {
-      const subscription = Notifications.addPushTokenListener((token) =>
-        listener(toPushToken(token)),
-      );
+      // Each `getToken` also emits this event. At sign-out, that would register the device again.
+      let previousToken: string | null = null;
+      const subscription = Notifications.addPushTokenListener((deviceToken) => {
+        const pushToken = toPushToken(deviceToken);
+        if (previousToken !== null && pushToken.token !== previousToken) {
+          listener(pushToken);
+        }
+        previousToken = pushToken.token;
+      });
       return () => subscription.remove();
+    },
+    suppressPushes(path) {
+      suppressedPaths.add(path);
+      return () => suppressedPaths.delete(path);
     },
     watchTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const path = response?.notification.request.content.data?.path;
-        if (typeof path === 'string') {
+        const path = response && readPath(response.notification);
+        if (path !== null) {
           Notifications.clearLastNotificationResponse();
           listener(path);
         }

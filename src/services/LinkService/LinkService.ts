@@ -28,6 +28,11 @@ export class LinkService {
 
   watchUrls(listener: (url: string) => void): Unsubscribe {
     this.listener = listener;
+    // A link can arrive between the navigator's first render and its subscription.
+    const pendingUrl = this.takePendingUrl();
+    if (pendingUrl) {
+      listener(pendingUrl);
+    }
     return () => {
       this.listener = null;
     };
