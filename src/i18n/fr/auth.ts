@@ -11,7 +11,7 @@ export const auth: typeof english = {
     consent: 'En continuant, tu acceptes :',
   },
   email: {
-    title: 'Quel est ton e-mail ?',
+    title: 'Ton adresse e-mail',
     introduction:
       'On t’envoie un code à {{signInCodeLength}} chiffres : pas de mot de passe à retenir. Première visite ? Ton compte sera créé.',
     label: 'Adresse e-mail',

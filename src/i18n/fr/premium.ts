@@ -24,7 +24,7 @@ export const premium: typeof english = {
   },
   benefits: {
     activities: {title: 'Activités illimitées', description: 'Planifie toute ta saison'},
-    groups: {title: 'Crée tes groupes', description: 'Les sorties et les échanges de ton club'},
+    groups: {title: 'Crée tes groupes', description: 'Les sorties de ton club, réunies'},
   },
   outcomes: {
     verified: 'Achat confirmé. Activation de Premium…',

@@ -30,8 +30,8 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): ReactElemen
       <View className="flex-1" style={{backgroundColor: PALETTE.ground}}>
         <ScrollView bounces={false} contentContainerClassName="grow">
           <View
-            className="max-h-[460px] min-h-[190px] grow-[5] justify-end"
-            style={{backgroundColor: PALETTE.sky}}
+            className="max-h-[460px] grow-[5] justify-end"
+            style={{backgroundColor: PALETTE.sky, minHeight: insets.top + (isCompact ? 222 : 330)}}
           >
             <Landscape
               palette={PALETTE}

@@ -42,7 +42,6 @@ export function OtherSportSheet({isOpen, onAdd, onClose}: OtherSportSheetProps):
         value={text}
         onChangeText={setText}
         onSubmitEditing={handleAdd}
-        autoFocus
         returnKeyType="done"
       />
     </Sheet>

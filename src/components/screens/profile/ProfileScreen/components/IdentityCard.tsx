@@ -29,7 +29,7 @@ export function IdentityCard({profile, onEdit}: IdentityCardProps): ReactElement
 
   return (
     <Card className="p-0">
-      <View className="h-[156px] overflow-hidden rounded-t-card">
+      <View className="h-[140px] overflow-hidden rounded-t-card">
         {/* Taller than the cover, whose crop would otherwise cut off the peaks and the sun. */}
         <Landscape
           palette={isDark ? LANDSCAPE_PALETTES.emptyDark : getCoverPalette(profile.id)}
