@@ -15,7 +15,9 @@ const COARSE_MAX_AGE_MS = 10 * 60_000;
 
 async function getCoarsePosition(): Promise<LocationObject> {
   const recentPosition = await getLastKnownPositionAsync({maxAge: COARSE_MAX_AGE_MS});
-  return recentPosition ?? getCurrentPositionAsync({accuracy: Accuracy.Balanced});
+  // Discover asks at each return to the foreground, and closing Android's dialog is such a return.
+  const options = {accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false};
+  return recentPosition ?? getCurrentPositionAsync(options);
 }
 
 function getPrecisePosition(): Promise<LocationObject> {
