@@ -13,7 +13,6 @@ interface DatePickerSheetProps extends DatePickerProps {
 export function DatePickerSheet({
   isOpen,
   title,
-  mode,
   value,
   minimumDate,
   maximumDate,
@@ -49,8 +48,8 @@ export function DatePickerSheet({
       isOpen={isOpen}
       title={title}
       onClose={handleClose}
-      // The date and time wheels handle vertical drags themselves.
-      isScrollable={mode === 'date'}
+      // The wheels, including the calendar's month wheel, handle vertical drags themselves.
+      isScrollable={false}
       footer={<Button label={t('common.done')} onPress={handleDone} />}
     >
       {renderInput(shownValue, setDraft)}

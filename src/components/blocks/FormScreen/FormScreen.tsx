@@ -34,6 +34,7 @@ export function FormScreen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom}}
       >

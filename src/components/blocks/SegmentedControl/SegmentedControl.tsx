@@ -58,7 +58,8 @@ export function SegmentedControl<Value extends string>({
             color={option.value === value ? 'foreground' : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            className={isCompact ? 'text-[12px]' : undefined}
+            // A size class drops the variant's line height, with which iOS shrinks the text too far.
+            className={isCompact ? 'text-[12px]' : 'text-[14px]'}
             maxFontSizeMultiplier={1.3}
           >
             {option.label}
