@@ -24,7 +24,7 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
   const toast = useToast();
   const [code, setCode] = useState('');
   const verification = useSignInCall((input: string) => authService.signInWithCode(email, input));
-  const request = useSignInCall<void>(
+  const request = useSignInCall(
     () => authService.requestCode(email, locale),
     () => {
       setCode('');

@@ -1,7 +1,6 @@
 import type {ErrorReason} from '@sillage/domain/callables/refusal';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
-import {Input} from '@/components/blocks/Input/Input';
 import {getErrorReason} from '@/utils/errors/readError';
 
 const SLOW_CALL_DELAY_MS = 6000;
@@ -16,7 +15,7 @@ export interface SignInCall<Input> {
 }
 
 /** Unlike `useAction`, it can be retried while pending, and leaves its error to the screen. */
-export function useSignInCall<Input>(
+export function useSignInCall<Input = void>(
   perform: (input: Input) => Promise<void>,
   onSuccess?: (input: Input) => void,
 ): SignInCall<Input> {

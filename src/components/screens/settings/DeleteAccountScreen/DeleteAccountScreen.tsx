@@ -17,7 +17,6 @@ import {useConfirmation} from '@/hooks/useConfirmation';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useHeader} from '@/hooks/useHeader';
 import {useSignOut} from '@/hooks/useSignOut';
-import {useToast} from '@/hooks/useToast';
 import {getErrorReason} from '@/utils/errors/readError';
 
 const EFFECTS = [
@@ -31,7 +30,6 @@ export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation();
   const {accountService} = useDependencies();
   const requestConfirmation = useConfirmation();
-  const toast = useToast();
   const {openStorePage} = usePremiumStatus();
   const signOut = useSignOut();
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
