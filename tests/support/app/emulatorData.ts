@@ -12,7 +12,14 @@ import {
   terminate,
 } from 'firebase/firestore';
 
-// A terminated client can leave its last long poll open, which would keep Jest from exiting.
+// A terminated client leaves a 45-second timer, and sometimes a long poll. Either would keep Jest
+// from exiting, so timers are unreferenced and requests are aborted after the last test.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, receiver, args) {
+    const timer: NodeJS.Timeout = Reflect.apply(target, receiver, args);
+    return timer.unref();
+  },
+});
 const requestController = new AbortController();
 const nodeFetch = globalThis.fetch;
 globalThis.fetch = (input, init) => nodeFetch(input, {signal: requestController.signal, ...init});
