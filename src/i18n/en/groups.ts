@@ -60,7 +60,7 @@ export const groups = {
   members: {
     admin: 'Admin',
     self: '{{alias}} (you)',
-    since: 'Since {{month}}',
+    since: 'Since {{date}}',
     options: 'Options for {{alias}}',
   },
   share: {

@@ -67,7 +67,7 @@ export const groups: typeof english = {
   members: {
     admin: 'Admin',
     self: '{{alias}} (toi)',
-    since: 'Depuis {{month}}',
+    since: 'Depuis le {{date}}',
     options: 'Options pour {{alias}}',
   },
   share: {
@@ -138,7 +138,8 @@ export const groups: typeof english = {
   form: {
     createTitle: 'Nouveau groupe',
     editTitle: 'Modifier le groupe',
-    premiumNotice: 'Il faut Premium pour créer un groupe. Le rejoindre est gratuit pour tous.',
+    premiumNotice:
+      'Créer un groupe est réservé aux membres Premium. En rejoindre un reste gratuit.',
     name: 'Nom',
     namePlaceholder: 'Le nom de ton club ou groupe',
     kind: 'Type',

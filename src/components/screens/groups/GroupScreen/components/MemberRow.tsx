@@ -80,7 +80,7 @@ export const MemberRow = memo(function MemberRow({
         leading={<Avatar name={alias} />}
         title={userId === ownUserId ? t('groups.members.self', {alias}) : alias}
         subtitle={t('groups.members.since', {
-          month: formatDatePattern(member.joinedAt, 'MMM yyyy'),
+          date: formatDatePattern(member.joinedAt, 'd MMM yyyy'),
         })}
         trailing={
           <View className="flex-row items-center">

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
-import {Icon} from '@/components/blocks/Icon/Icon';
 import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {Text} from '@/components/blocks/Text/Text';
 import {useGroup} from '@/hooks/useGroup';
@@ -61,7 +60,6 @@ export const MyGroupCard = memo(function MyGroupCard({
           </View>
         )}
       </View>
-      <Icon name="chevron-right" size={20} color="muted" />
     </Card>
   );
 });
