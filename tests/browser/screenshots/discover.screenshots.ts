@@ -2,6 +2,7 @@ import {TEST_LOGINS} from '@dev/seed/testLogins';
 import {expect, type Locator, type Page} from '@playwright/test';
 
 import {captureScreen} from '../support/captureScreen';
+import {setOffline} from '../support/connection';
 import {test} from '../support/fixtures';
 import {createMember} from '../support/members';
 
@@ -54,7 +55,7 @@ test('filters and offline', async ({openApp, t, consoleMonitor}) => {
   await getButton(page, t('discover.noMatch.reset')).click();
   await expect(getFirstCard(page)).toBeVisible();
   consoleMonitor.allowMessages(/ERR_INTERNET_DISCONNECTED|WebChannelConnection/);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await expect(page.getByRole('status')).toBeVisible();
   await captureScreen(page, 'discover/offline');
 });

@@ -92,6 +92,23 @@ test('applies the filters of the sheet', async () => {
   expect(screen.getAllByText(/^(Short|Long) and/)).toHaveLength(1);
 });
 
+test('shows only the activities of the chosen days', async () => {
+  const home = getTestPoint(8);
+  const tripDay = addDays(new Date(), 30);
+  await createActivityAt(home, 'Before the trip');
+  await createActivityAt(home, 'During the trip', {startAt: tripDay});
+  renderApp(await createMemberAt(home));
+  await screen.findByText('Before the trip');
+
+  await pressButton('Filters');
+  await pressButton('From, Choose');
+  fireEvent.changeText(screen.getByLabelText('Date picker'), tripDay.toISOString());
+  await pressButton('Show activities');
+
+  await screen.findByText('During the trip');
+  expect(screen.queryByText('Before the trip')).not.toBeOnTheScreen();
+});
+
 test('keeps a filter across a restart, and says when nothing matches it', async () => {
   const home = getTestPoint(3);
   await createActivityAt(home, 'In three days');

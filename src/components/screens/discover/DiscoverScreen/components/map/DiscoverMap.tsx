@@ -29,6 +29,9 @@ const TOP_CONTROLS_HEIGHT = 116;
 const FRANCE_CARD_HEIGHT = 150;
 const SIDE_PADDING = 12;
 
+/** In a shorter window, a pin's card and the buttons above it would hide the whole map. */
+const MIN_REGULAR_HEIGHT = 700;
+
 const styles = StyleSheet.create({overlay: {pointerEvents: 'box-none'}});
 
 export function DiscoverMap({
@@ -41,7 +44,7 @@ export function DiscoverMap({
   const {MapView} = useDependencies();
   const colorScheme = useColorScheme();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const {area, search, now, device} = discover;
   const results = useMapActivities(search, now);
   const selection = usePinSelection(results.activities);
@@ -109,6 +112,7 @@ export function DiscoverMap({
     return <PinCard selection={selection} referencePoint={discover.referencePoint} />;
   }
 
+  const hasButtons = !isFrance && (selection.activity === null || height >= MIN_REGULAR_HEIGHT);
   const hasCard = isEmpty || selection.activity !== null;
   const coveredHeight = isFrance ? FRANCE_CARD_HEIGHT : hasCard ? cardHeight + SIDE_PADDING : 0;
   return (
@@ -154,7 +158,7 @@ export function DiscoverMap({
         </View>
       </View>
       <View className="absolute inset-x-4 bottom-3" style={styles.overlay}>
-        {!isFrance && (
+        {hasButtons && (
           <View className="items-center pb-4" style={styles.overlay}>
             {renderListButton('floating')}
             <IconButton

@@ -20,7 +20,7 @@ export function OverseasChip({counts, onPress}: OverseasChipProps): ReactElement
 
   return (
     <View className="-mt-1.5 self-start">
-      <Chip icon="palm-tree" label={total ? `${name} · ${total}` : name} onPress={onPress} />
+      <Chip label={total ? `${name} · ${total}` : name} onPress={onPress} />
     </View>
   );
 }
