@@ -102,7 +102,9 @@ test('shows only the activities of the chosen days', async () => {
 
   await pressButton('Filters');
   await pressButton('From, Choose');
-  fireEvent.changeText(screen.getByLabelText('Date picker'), tripDay.toISOString());
+  // The fake picker renders in the screen, which the open sheet hides; a real one opens above it.
+  const picker = screen.getByLabelText('Date picker', {includeHiddenElements: true});
+  fireEvent.changeText(picker, tripDay.toISOString());
   await pressButton('Show activities');
 
   await screen.findByText('During the trip');
