@@ -11,6 +11,9 @@ import {
   setDoc,
   terminate,
 } from 'firebase/firestore';
+import {FetchXmlHttpRequest} from './FetchXmlHttpRequest';
+
+Object.assign(globalThis, {XMLHttpRequest: FetchXmlHttpRequest});
 
 // A terminated client leaves a 45-second timer, and sometimes a long poll. Either would keep Jest
 // from exiting, so timers are unreferenced and requests are aborted after the last test.

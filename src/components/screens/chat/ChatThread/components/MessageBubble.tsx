@@ -9,6 +9,8 @@ import {useFormatter} from '@/hooks/useFormatter';
 import {getAvatarColor} from '@/theme/identityColors';
 import type {ThreadMessage} from '../buildMessageRows';
 
+const STATUS_KEYS = {sending: 'chat.sending', failed: 'chat.failed.title'} as const;
+
 interface MessageBubbleProps {
   message: ThreadMessage;
   /** Shown in place of the message's body, unless that has been erased. */
@@ -31,7 +33,7 @@ export function MessageBubble({
   const isFilled = isOwn && !isErased && status !== 'failed';
   const senderName = isOwn ? t('chat.you') : (senderAlias ?? t('common.deletedMember'));
   const content = isErased ? t('chat.erased') : text;
-  const time = status === 'sending' ? t('chat.sending') : formatter.formatTime(sentAt);
+  const time = status ? t(STATUS_KEYS[status]) : formatter.formatTime(sentAt);
   const bodyColor = isErased ? 'muted' : 'foreground';
 
   function handleLongPress(): void {
