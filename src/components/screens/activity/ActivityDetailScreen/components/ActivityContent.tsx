@@ -57,7 +57,7 @@ export function ActivityContent({
       <FloatingHeader scrollOffset={scrollOffset}>
         <ActivityMenu view={view} />
       </FloatingHeader>
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView tabIndex={0} onScroll={handleScroll} scrollEventThrottle={16}>
         <MeetingMap view={view} />
         <View
           className="gap-3 rounded-t-[22px] bg-canvas px-4 pb-6 pt-4"
