@@ -8,8 +8,6 @@ function createMetroConfig(projectRoot) {
   // By default, a workspace project watches only the workspaces, so edits here would not reload.
   config.watchFolders.push(path.join(__dirname, 'src'), path.join(__dirname, 'dev'));
   config.resolver.assetExts.push('pmtiles', 'pbf');
-  // Expo watches workspaces only, and the development projects bundle src/ and assets/ too.
-  config.watchFolders = [__dirname];
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),

@@ -1,31 +1,11 @@
-import {expect, type Page} from '@playwright/test';
+import {expect} from '@playwright/test';
 import {addMonths} from 'date-fns';
 import {test} from './support/fixtures';
+import {chooseAddress, pressButton, sendMessage} from './support/interactions';
 import {createMember} from './support/members';
 
 const GROUP_NAME = 'Les Marmottes du Parmelan';
 const OUTING_TITLE = 'Sunday on the Parmelan';
-
-/** A sheet comes after the screen in the document, so its button is the last match. */
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).last().click();
-}
-
-async function chooseAddress(page: Page, fieldName: RegExp, query: string): Promise<void> {
-  await pressButton(page, fieldName);
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('searchbox').fill(query);
-  await sheet
-    .getByRole('button', {name: /Annecy/})
-    .first()
-    .click();
-  await expect(sheet).toHaveCount(0);
-}
-
-async function sendMessage(page: Page, body: string): Promise<void> {
-  await page.getByRole('textbox', {name: 'Message'}).fill(body);
-  await pressButton(page, 'Send');
-}
 
 test('a club goes from its creation to a shared ride', async ({openApp}) => {
   const admin = await createMember({alias: 'Agathe', premiumUntil: addMonths(new Date(), 1)});

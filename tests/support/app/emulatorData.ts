@@ -11,21 +11,7 @@ import {
   setDoc,
   terminate,
 } from 'firebase/firestore';
-import {FetchXmlHttpRequest} from './FetchXmlHttpRequest';
-
-Object.assign(globalThis, {XMLHttpRequest: FetchXmlHttpRequest});
-
-// A terminated client leaves a 45-second timer, and sometimes a long poll. Either would keep Jest
-// from exiting, so timers are unreferenced and requests are aborted after the last test.
-globalThis.setTimeout = new Proxy(setTimeout, {
-  apply(target, receiver, args) {
-    const timer: NodeJS.Timeout = Reflect.apply(target, receiver, args);
-    return timer.unref();
-  },
-});
-const requestController = new AbortController();
-const nodeFetch = globalThis.fetch;
-globalThis.fetch = (input, init) => nodeFetch(input, {signal: requestController.signal, ...init});
+import {abortRequests} from './nodeNetworking';
 
 const ownerFirestore = getFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'));
 // The emulator lets this token bypass the security rules.
@@ -44,7 +30,7 @@ afterEach(async () => {
 });
 afterAll(async () => {
   await closeClient(ownerFirestore);
-  requestController.abort();
+  abortRequests();
 });
 
 export function closeAfterTest(firestore: Firestore) {

@@ -11,7 +11,11 @@ import {render} from '@testing-library/react-native';
 import {App} from '@/App';
 import type {TestMember} from './testMembers';
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  // Real listeners update the app at any time, so no test can wrap their updates in `act`.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+  await AsyncStorage.clear();
+});
 
 export function createFakeDevice() {
   return {

@@ -175,7 +175,7 @@ test('posts a team training’s link in the race’s chat', async () => {
   await pressButton(/^Propose a team training/);
   await screen.findByDisplayValue('Training: Marathon du Lac');
   await fillTitleAndEffort('Long run');
-  await publish();
+  await pressButton('Publish');
 
   await pressButton('Post in the chat');
 
