@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {validationCodeSchema} from '../validation/validationCode';
 
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   'invalid_input',
   'unauthenticated',
   'account_disabled',
