@@ -1,3 +1,4 @@
+import {getTombstonesRef} from '@functions/account/tombstones';
 import type {Caller} from '@functions/Dependencies';
 import {
   getActivitiesRef,
@@ -15,6 +16,7 @@ import {
   buildParticipation,
   buildUser,
 } from './documentFactories';
+import {TEST_NOW} from './TestClock';
 
 export async function storeMember(overrides: Partial<User> = {}): Promise<Caller> {
   const user = buildUser(overrides);
@@ -41,4 +43,10 @@ export async function storeActivity(organiser: Caller, overrides: Partial<Activi
     storeParticipation(activity, organiser, {role: 'organiser', status: 'accepted'}),
   ]);
   return activity;
+}
+
+export async function storeTombstone(userId: string) {
+  await getTombstonesRef()
+    .doc(userId)
+    .set({state: 'disabled', shouldEraseMessages: false, retryAt: null, createdAt: TEST_NOW});
 }

@@ -17,12 +17,17 @@ export interface GroupSearch {
   words: string[];
 }
 
+/** In code points: Firestore rejects half of a surrogate pair. */
+function getPrefix(word: string, length: number): string {
+  return [...word].slice(0, length).join('');
+}
+
 function splitWords(text: string): string[] {
   const words =
-    deburr(text)
+    deburr(text.normalize('NFKC'))
       .toLowerCase()
       .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.map((word) => word.slice(0, KEY_MAX_LENGTH));
+  return words.map((word) => getPrefix(word, KEY_MAX_LENGTH));
 }
 
 function listSpellings(word: string): string[] {
@@ -30,7 +35,7 @@ function listSpellings(word: string): string[] {
 }
 
 function listPrefixes(word: string): string[] {
-  return range(1, word.length + 1).map((length) => word.slice(0, length));
+  return range(1, [...word].length + 1).map((length) => getPrefix(word, length));
 }
 
 /** Every prefix of every word of the name and the area, without case or accents. */

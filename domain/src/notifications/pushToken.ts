@@ -2,7 +2,8 @@ import {z} from 'zod';
 
 export const pushTokenSchema = z.strictObject({
   platform: z.enum(['ios', 'android']),
-  token: z.string().regex(/^[\w:.-]{1,4096}$/),
+  // The server queries by token, and Firestore indexes only the first 1,500 bytes of a value.
+  token: z.string().regex(/^[\w:.-]{1,1024}$/),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
 

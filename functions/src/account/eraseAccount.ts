@@ -3,13 +3,13 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {eraseSignInState} from '../auth/signInAccount';
 import type {Dependencies} from '../Dependencies';
+import {writePages} from '../firestore/paging';
 import {getUsersRef} from '../firestore/references';
-import {writePages} from '../firestore/writePages';
+import {queryBlocksOfUser, queryUserMessages} from '../firestore/userQueries';
 import {getSubscriptionsRef, queryUserPurchases} from '../premium/purchases';
 import {eraseRateLimits} from '../runtime/rateLimits';
 import {getReportsRef} from '../safety/reports';
 import {releaseAccount} from './releaseAccount';
-import {queryBlocksOfUser, queryUserMessages} from './userQueries';
 
 function anonymiseMessages(userId: string, shouldEraseMessages: boolean): Promise<void> {
   const fields = {senderId: null, senderAlias: null, ...(shouldEraseMessages && {body: null})};

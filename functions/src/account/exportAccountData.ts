@@ -13,12 +13,16 @@ import {
   getInboxRef,
   getThreadStatesRef,
   getUsersRef,
-  queryUserMemberships,
-  queryUserParticipations,
 } from '../firestore/references';
+import {
+  queryUserMemberships,
+  queryUserMessages,
+  queryUserOffers,
+  queryUserParticipations,
+  queryUserSeats,
+} from '../firestore/userQueries';
 import {getSubscriptionsRef, queryUserPurchases} from '../premium/purchases';
 import {getReportsRef, type Report} from '../safety/reports';
-import {queryUserMessages, queryUserOffers, queryUserSeats} from './userQueries';
 
 async function mapDocuments<Model, Entry>(
   query: Query<Model>,

@@ -5,18 +5,17 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {applyCancellation} from '../activities/applyCancellation';
 import {getActivity} from '../activities/readActivity';
 import type {Dependencies} from '../Dependencies';
-import {readPages} from '../firestore/paging';
-import {
-  getActivityDetailsRef,
-  getParticipationsRef,
-  queryUserMemberships,
-  queryUserParticipations,
-} from '../firestore/references';
+import {readPages, writePages} from '../firestore/paging';
+import {getActivityDetailsRef, getParticipationsRef} from '../firestore/references';
 import {findDocument, runTransaction} from '../firestore/transactions';
-import {writePages} from '../firestore/writePages';
+import {
+  queryUserMemberships,
+  queryUserOffers,
+  queryUserParticipations,
+  queryUserSeats,
+} from '../firestore/userQueries';
 import {releaseMembership} from '../groups/releaseMembership';
 import {endParticipation} from '../participations/endParticipation';
-import {queryUserOffers, queryUserSeats} from './userQueries';
 
 const NO_ORGANISER = {
   organiserId: null,

@@ -6,8 +6,9 @@ import {uniq} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 
 import type {Caller, Dependencies} from '../Dependencies';
-import {getActivitiesRef, getGroupsRef} from '../firestore/references';
-import {findDocument, runTransaction} from '../firestore/transactions';
+import {getActivitiesRef} from '../firestore/references';
+import {runTransaction} from '../firestore/transactions';
+import {findGroup, isActiveGroupMember} from '../groups/readGroup';
 import {enqueueNotification} from '../notifications/enqueueNotification';
 import {checkRateLimit} from '../runtime/rateLimits';
 import {createInputRefusal, createRefusal} from '../runtime/refusals';
@@ -15,7 +16,6 @@ import {getProfile} from '../users/getProfile';
 import {buildActivityDocuments, writeActivityDocuments} from './activityDocuments';
 import {assertValidStart} from './activityGuards';
 import {assertWithinFreeLimit, countOpenActivities} from './freeLimit';
-import {isActiveGroupMember} from './isActiveGroupMember';
 import {findOrganiserId} from './readActivity';
 import {resolvePublicArea} from './resolvePublicArea';
 
@@ -50,7 +50,7 @@ async function getCallerGroup(
   callerId: string,
 ): Promise<Group> {
   const [group, isMember] = await Promise.all([
-    findDocument(transaction, getGroupsRef().doc(groupId)),
+    findGroup(transaction, groupId),
     isActiveGroupMember(transaction, groupId, callerId),
   ]);
   if (!group || !isMember) {

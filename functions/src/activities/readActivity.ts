@@ -5,11 +5,18 @@ import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
 import {createRefusal} from '../runtime/refusals';
 
-export async function getActivity(transaction: Transaction, activityId: string): Promise<Activity> {
-  const activity = await findDocument(transaction, getActivitiesRef().doc(activityId));
-  if (!activity) {
+function assertFound<Model>(
+  document: Model,
+  activityId: string,
+): asserts document is NonNullable<Model> {
+  if (!document) {
     throw createRefusal('not_found', `activities/${activityId} does not exist`);
   }
+}
+
+export async function getActivity(transaction: Transaction, activityId: string): Promise<Activity> {
+  const activity = await findDocument(transaction, getActivitiesRef().doc(activityId));
+  assertFound(activity, activityId);
   return activity;
 }
 
@@ -19,21 +26,8 @@ export async function getUnlockedActivity(
 ): Promise<{activity: Activity; precondition: Precondition}> {
   const snapshot = await getActivitiesRef().doc(activityId).get();
   const activity = snapshot.data();
-  if (!activity) {
-    throw createRefusal('not_found', `activities/${activityId} does not exist`);
-  }
+  assertFound(activity, activityId);
   return {activity, precondition: {lastUpdateTime: snapshot.updateTime}};
-}
-
-export async function getActivityDetails(
-  transaction: Transaction,
-  activityId: string,
-): Promise<ActivityDetails> {
-  const details = await findDocument(transaction, getActivityDetailsRef(activityId));
-  if (!details) {
-    throw createRefusal('not_found', `activities/${activityId} does not exist`);
-  }
-  return details;
 }
 
 export async function findOrganiserId(
@@ -44,16 +38,21 @@ export async function findOrganiserId(
   return details?.organiserId ?? null;
 }
 
-/** Check this before anything about another member, so that a known uid cannot be probed. */
-export async function assertOrganiser(
+/**
+ * Refuses anyone but the organiser. Call it before checking anything about another member, so that
+ * a known uid cannot be probed.
+ */
+export async function getOrganiserDetails(
   transaction: Transaction,
   activityId: string,
   callerId: string,
-): Promise<void> {
-  const {organiserId} = await getActivityDetails(transaction, activityId);
-  if (organiserId !== callerId) {
+): Promise<ActivityDetails> {
+  const details = await findDocument(transaction, getActivityDetailsRef(activityId));
+  assertFound(details, activityId);
+  if (details.organiserId !== callerId) {
     throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
   }
+  return details;
 }
 
 export async function getOrganisedActivity(
@@ -63,7 +62,7 @@ export async function getOrganisedActivity(
 ): Promise<Activity> {
   const [activity] = await Promise.all([
     getActivity(transaction, activityId),
-    assertOrganiser(transaction, activityId, callerId),
+    getOrganiserDetails(transaction, activityId, callerId),
   ]);
   return activity;
 }

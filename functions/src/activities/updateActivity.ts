@@ -23,7 +23,7 @@ import {buildMeetingPoint, buildPublicActivity} from './activityDocuments';
 import {assertChangeable, assertValidStart} from './activityGuards';
 import {buildEditedTimers, getActivityTimersRef} from './activityTimers';
 import {getOpenActivitiesRef} from './freeLimit';
-import {getActivityDetails, getOrganisedActivity} from './readActivity';
+import {getActivity, getOrganiserDetails} from './readActivity';
 import {resolvePublicArea} from './resolvePublicArea';
 
 function assertNoRepeat({repeatActivityIds}: ActivityInput): void {
@@ -71,8 +71,8 @@ export async function updateActivity(
   await runTransaction(async (transaction) => {
     const now = clock.getNow();
     const [previous, details] = await Promise.all([
-      getOrganisedActivity(transaction, activityId, caller.uid),
-      getActivityDetails(transaction, activityId),
+      getActivity(transaction, activityId),
+      getOrganiserDetails(transaction, activityId, caller.uid),
     ]);
     const next = buildPublicActivity(input, area, {
       ...previous,

@@ -1,4 +1,5 @@
 import {dependencies, setUpBackend} from '@tests/support/backend';
+import {storeTombstone} from '@tests/support/storedFixtures';
 import {TEST_NOW} from '@tests/support/TestClock';
 import {addHours, addMinutes, subMilliseconds} from 'date-fns';
 import {range} from 'es-toolkit';
@@ -6,7 +7,6 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {decodeJwt} from 'jose';
 
-import {getDeletedAccountRef} from '../firestore/references';
 import {parseCallableInput} from '../runtime/parseCallableInput';
 import {requestSignInCode} from './requestSignInCode';
 import {eraseSignInState, findSignInEmail} from './signInAccount';
@@ -182,13 +182,13 @@ describe('verifySignInCode', () => {
   });
 
   test('rejects a disabled account with account_disabled after the right code', async () => {
-    await getDeletedAccountRef(await signIn()).set({});
+    await storeTombstone(await signIn());
 
     await expect(signIn()).rejects.toMatchObject({details: {reason: 'account_disabled'}});
   });
 
   test('rejects a disabled account with code_rejected after a wrong code', async () => {
-    await getDeletedAccountRef(await signIn()).set({});
+    await storeTombstone(await signIn());
 
     const result = verifyCode(getWrongCode(await requestCode()));
 

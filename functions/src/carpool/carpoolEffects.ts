@@ -10,10 +10,9 @@ import {
   findDriverOffer,
 } from '@sillage/domain/carpool/carpoolRules';
 import type {NotificationKind} from '@sillage/domain/notifications/notification';
-import {FieldValue, getFirestore, type Transaction} from 'firebase-admin/firestore';
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 
-import {createConverter} from '../firestore/createConverter';
-import {getCarpoolOffersRef, getCarpoolSeatsRef} from '../firestore/references';
+import {getCarpoolOffersRef, getCarpoolSeatsRef, getCollectionGroup} from '../firestore/references';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
 
 type ActivitySummary = Pick<Activity, 'id' | 'title'>;
@@ -23,9 +22,7 @@ export async function readCarpool(transaction: Transaction, activityId: string):
   const [offers, seats] = await Promise.all([
     transaction.get(getCarpoolOffersRef(activityId).where('status', '==', 'active')),
     transaction.get(
-      getFirestore()
-        .collectionGroup('seats')
-        .withConverter(createConverter(carpoolSeatSchema))
+      getCollectionGroup('seats', carpoolSeatSchema)
         .where('activityId', '==', activityId)
         .where('status', 'in', ACTIVE_SEAT_STATUSES),
     ),

@@ -4,8 +4,10 @@ import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {getActivitiesRef, getCarpoolOffersRef, getParticipationsRef} from '../firestore/references';
+import {getActivity} from '../activities/readActivity';
+import {getCarpoolOffersRef} from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
+import {findParticipation} from '../participations/readParticipation';
 import {createRefusal} from '../runtime/refusals';
 import {readCarpool} from './carpoolEffects';
 
@@ -24,14 +26,11 @@ export async function readCarpoolContext(
   {activityId, offerId}: {activityId: string; offerId: string},
 ): Promise<CarpoolContext> {
   const [activity, participation, offer, carpool] = await Promise.all([
-    findDocument(transaction, getActivitiesRef().doc(activityId)),
-    findDocument(transaction, getParticipationsRef(activityId).doc(callerId)),
+    getActivity(transaction, activityId),
+    findParticipation(transaction, activityId, callerId),
     findDocument(transaction, getCarpoolOffersRef(activityId).doc(offerId)),
     readCarpool(transaction, activityId),
   ]);
-  if (!activity) {
-    throw createRefusal('not_found', `activities/${activityId} does not exist`);
-  }
   if (!participation || !isAccepted(participation)) {
     throw createRefusal('not_allowed', `The caller is not accepted in activities/${activityId}`);
   }

@@ -4,14 +4,18 @@ import type {Message, Thread} from '@sillage/domain/chat/message';
 import type {User} from '@sillage/domain/users/user';
 import {dependencies, setUpBackend} from '@tests/support/backend';
 import {storeGroupAudience} from '@tests/support/storedAudiences';
-import {storeActivity, storeMember, storeParticipation} from '@tests/support/storedFixtures';
+import {
+  storeActivity,
+  storeMember,
+  storeParticipation,
+  storeTombstone,
+} from '@tests/support/storedFixtures';
 import {TEST_NOW} from '@tests/support/TestClock';
 import {subMinutes} from 'date-fns';
 
 import {
   getActivityDetailsRef,
   getBlockedUsersRef,
-  getDeletedAccountRef,
   getGroupsRef,
   getMessagesRef,
   getParticipationsRef,
@@ -146,7 +150,7 @@ test('keeps the thread muted for the sender', async () => {
 
 test('writes no thread state for a sender whose account is deleted', async () => {
   const {thread, senderId} = await storeChat();
-  await getDeletedAccountRef(senderId).set({});
+  await storeTombstone(senderId);
 
   await sendMessage(thread, {senderId});
 

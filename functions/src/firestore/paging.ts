@@ -1,7 +1,12 @@
-import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import {error as logError} from 'firebase-functions/logger';
 
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 
 export async function* readPages<Model>(
   query: Query<Model>,
@@ -32,5 +37,19 @@ export async function processDocuments<Model>(
         logError(`Processing ${snapshot.ref.path} failed`, error);
       }
     }
+  }
+}
+
+/** Commits one batch per page of `query`, and rejects at the first failure. */
+export async function writePages<Model>(
+  query: Query<Model>,
+  write: (batch: WriteBatch, snapshot: QueryDocumentSnapshot<Model>) => void,
+): Promise<void> {
+  for await (const page of readPages(query)) {
+    const batch = getFirestore().batch();
+    for (const snapshot of page) {
+      write(batch, snapshot);
+    }
+    await batch.commit();
   }
 }

@@ -49,6 +49,13 @@ export function getCollection<Model extends DocumentData>(
   return getFirestore().collection(path).withConverter(createConverter(schema));
 }
 
+export function getCollectionGroup<Model extends DocumentData>(
+  collectionId: string,
+  schema: z.ZodType<Model>,
+): Query<Model> {
+  return getFirestore().collectionGroup(collectionId).withConverter(createConverter(schema));
+}
+
 export function getUsersRef(): CollectionReference<User> {
   return getCollection('users', userSchema);
 }
@@ -101,22 +108,4 @@ export function getMessagesRef(thread: Thread): CollectionReference<Message> {
 
 export function getActivityDetailsRef(activityId: string): DocumentReference<ActivityDetails> {
   return getCollection(`activities/${activityId}/private`, activityDetailsSchema).doc('details');
-}
-
-export function getDeletedAccountRef(userId: string): DocumentReference {
-  return getFirestore().doc(`deletedAccounts/${userId}`);
-}
-
-export function queryUserParticipations(userId: string): Query<Participation> {
-  return getFirestore()
-    .collectionGroup('participations')
-    .withConverter(createConverter(participationSchema))
-    .where('userId', '==', userId);
-}
-
-export function queryUserMemberships(userId: string): Query<GroupMember> {
-  return getFirestore()
-    .collectionGroup('members')
-    .withConverter(createConverter(groupMemberSchema))
-    .where('userId', '==', userId);
 }

@@ -1,13 +1,12 @@
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {Dependencies} from '../Dependencies';
+import {PAGE_SIZE} from '../firestore/paging';
 import {getGroupMembersRef, getGroupsRef, getMessagesRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
 import {detachOutings} from './detachOutings';
 import {deleteMemberships, enqueueGroupNotification} from './membershipEffects';
 import {findGroup} from './readGroup';
-
-const MEMBER_PAGE_SIZE = 200;
 
 /**
  * Deletes one page of memberships other than the admin's, and resolves to whether more may remain.
@@ -17,9 +16,7 @@ function deleteMemberPage(groupId: string): Promise<boolean> {
   return runTransaction(async (transaction) => {
     const [group, page] = await Promise.all([
       findGroup(transaction, groupId),
-      transaction.get(
-        getGroupMembersRef(groupId).where('role', '==', 'member').limit(MEMBER_PAGE_SIZE),
-      ),
+      transaction.get(getGroupMembersRef(groupId).where('role', '==', 'member').limit(PAGE_SIZE)),
     ]);
     if (!group || page.empty) {
       return false;
@@ -36,7 +33,7 @@ function deleteMemberPage(groupId: string): Promise<boolean> {
       'groupDeleted',
       page.docs.map(({id}) => id),
     );
-    return page.size === MEMBER_PAGE_SIZE;
+    return page.size === PAGE_SIZE;
   });
 }
 

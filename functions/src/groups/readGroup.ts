@@ -35,3 +35,16 @@ export function readGroupAndMembership(
     findMembership(transaction, groupId, userId),
   ]);
 }
+
+/** False for an activity without a group, whose `groupId` is null. */
+export async function isActiveGroupMember(
+  transaction: Transaction,
+  groupId: string | null,
+  userId: string,
+): Promise<boolean> {
+  if (groupId === null) {
+    return false;
+  }
+  const member = await findMembership(transaction, groupId, userId);
+  return member?.status === 'active';
+}

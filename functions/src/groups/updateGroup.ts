@@ -1,7 +1,7 @@
 import type {CallableInput} from '@sillage/domain/callables/callables';
 
 import type {Caller, Dependencies} from '../Dependencies';
-import {readPages} from '../firestore/paging';
+import {writePages} from '../firestore/paging';
 import {getActivitiesRef, getGroupsRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
 import {buildGroupFields} from './buildGroupFields';
@@ -13,9 +13,7 @@ async function updateOutingGroupNames(groupId: string, groupName: string): Promi
   const staleOutings = getActivitiesRef()
     .where('groupId', '==', groupId)
     .where('groupName', '!=', groupName);
-  for await (const page of readPages(staleOutings)) {
-    await Promise.all(page.map(({ref}) => ref.update({groupName})));
-  }
+  await writePages(staleOutings, (batch, {ref}) => batch.update(ref, {groupName}));
 }
 
 export async function updateGroup(

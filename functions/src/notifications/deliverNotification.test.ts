@@ -3,12 +3,17 @@ import {randomUUID} from 'node:crypto';
 import type {NotificationContent} from '@sillage/domain/notifications/notification';
 import {dependencies, listNotificationEvents, setUpBackend} from '@tests/support/backend';
 import {storeAcceptedAudience, storeGroupAudience} from '@tests/support/storedAudiences';
-import {storeActivity, storeMember, storeParticipation} from '@tests/support/storedFixtures';
+import {
+  storeActivity,
+  storeMember,
+  storeParticipation,
+  storeTombstone,
+} from '@tests/support/storedFixtures';
 import {TEST_NOW} from '@tests/support/TestClock';
 import {addMinutes} from 'date-fns';
 import {getFirestore} from 'firebase-admin/firestore';
 
-import {getDeletedAccountRef, getInboxRef} from '../firestore/references';
+import {getInboxRef} from '../firestore/references';
 import {deliverNotification} from './deliverNotification';
 import {type Audience, getNotificationEventsRef, toUsers} from './enqueueNotification';
 import {redeliverNotifications} from './redeliverNotifications';
@@ -118,7 +123,7 @@ test('notifies a user listed twice once', async () => {
 
 test('skips a deleted account and a user without a profile', async () => {
   const {uid} = await storeMember();
-  await getDeletedAccountRef(uid).set({});
+  await storeTombstone(uid);
 
   await notify(toUsers(uid, 'unknown-user'));
 

@@ -1,11 +1,9 @@
 import {chunk} from 'es-toolkit';
 import type {Query} from 'firebase-admin/firestore';
 
-import {readPages} from '../firestore/paging';
+import {PAGE_SIZE, readPages} from '../firestore/paging';
 import {getGroupMembersRef, getParticipationsRef} from '../firestore/references';
 import type {Audience} from './enqueueNotification';
-
-const USER_ID_PAGE_SIZE = 200;
 
 interface AudienceScope {
   activityId?: string;
@@ -27,7 +25,7 @@ export async function* readAudiencePages(
   {activityId, groupId}: AudienceScope,
 ): AsyncGenerator<string[]> {
   if (audience.type === 'users') {
-    yield* chunk([...new Set(audience.userIds)], USER_ID_PAGE_SIZE);
+    yield* chunk([...new Set(audience.userIds)], PAGE_SIZE);
   } else if (audience.type === 'participants' && activityId) {
     const query = getParticipationsRef(activityId).where('status', 'in', audience.statuses);
     yield* readUserIdPages(query, audience.excludedUserId);

@@ -5,11 +5,11 @@ import type {User} from '@sillage/domain/users/user';
 import {chunk, compact} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {isActiveGroupMember} from '../activities/isActiveGroupMember';
 import {getOrganisedActivity} from '../activities/readActivity';
 import type {Caller, Dependencies} from '../Dependencies';
 import {getParticipationsRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
+import {isActiveGroupMember} from '../groups/readGroup';
 import {createRefusal} from '../runtime/refusals';
 import {applyAcceptances, assertAdmissionOpen, findEligibleRequester} from './requestDecisions';
 

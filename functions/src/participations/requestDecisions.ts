@@ -1,5 +1,6 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import {getCapacityStatus} from '@sillage/domain/activities/capacity';
+import type {Participation} from '@sillage/domain/participations/participation';
 import {getAdmissionRefusal} from '@sillage/domain/participations/participationRules';
 import type {User} from '@sillage/domain/users/user';
 import type {Precondition, Transaction} from 'firebase-admin/firestore';
@@ -78,5 +79,17 @@ export function applyRefusal(
     kind: 'requestRefused',
     activityId,
     title,
+  });
+}
+
+export function applyWithdrawal(
+  transaction: Transaction,
+  {activityId, userId}: Pick<Participation, 'activityId' | 'userId'>,
+  now: Date,
+): void {
+  transaction.update(getParticipationsRef(activityId).doc(userId), {
+    status: 'withdrawn',
+    note: null,
+    decidedAt: now,
   });
 }

@@ -3,11 +3,11 @@ import type {CallableInput} from '@sillage/domain/callables/callables';
 import type {Participation} from '@sillage/domain/participations/participation';
 import {getRequestRefusal} from '@sillage/domain/participations/participationRules';
 
-import {isActiveGroupMember} from '../activities/isActiveGroupMember';
 import {findOrganiserId, getActivity} from '../activities/readActivity';
 import type {Caller, Dependencies} from '../Dependencies';
 import {getParticipationsRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
+import {isActiveGroupMember} from '../groups/readGroup';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
 import {checkRateLimit} from '../runtime/rateLimits';
 import {createRefusal} from '../runtime/refusals';

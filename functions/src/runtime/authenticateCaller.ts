@@ -1,7 +1,7 @@
 import type {CallableRequest} from 'firebase-functions/https';
 
+import {getTombstonesRef} from '../account/tombstones';
 import type {Caller} from '../Dependencies';
-import {getDeletedAccountRef} from '../firestore/references';
 import {createRefusal} from './refusals';
 
 export function getSignedInCaller(auth: CallableRequest['auth']): Caller {
@@ -13,7 +13,7 @@ export function getSignedInCaller(auth: CallableRequest['auth']): Caller {
 
 /** An ID token stays valid for up to an hour after its account is deleted or disabled. */
 export async function assertAccountActive({uid}: Caller): Promise<void> {
-  const tombstone = await getDeletedAccountRef(uid).get();
+  const tombstone = await getTombstonesRef().doc(uid).get();
   if (tombstone.exists) {
     throw createRefusal('account_disabled', `Account ${uid} is deleted or disabled`);
   }

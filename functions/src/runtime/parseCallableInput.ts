@@ -4,8 +4,14 @@ import {
   type CallableName,
 } from '@sillage/domain/callables/callables';
 import {toFieldErrors} from '@sillage/domain/validation/validationCode';
+import {cloneDeepWith} from 'es-toolkit';
 
 import {createInputRefusal} from './refusals';
+
+/** An emoji cut in two has no UTF-8 encoding, and its write would be retried until the timeout. */
+function replaceLoneSurrogates(value: unknown): string | undefined {
+  return typeof value === 'string' ? value.toWellFormed() : undefined;
+}
 
 export function parseCallableInput<Name extends CallableName>(
   name: Name,
@@ -15,5 +21,5 @@ export function parseCallableInput<Name extends CallableName>(
   if (!result.success) {
     throw createInputRefusal(toFieldErrors(result.error));
   }
-  return result.data as CallableInput<Name>;
+  return cloneDeepWith(result.data, replaceLoneSurrogates) as CallableInput<Name>;
 }

@@ -10,9 +10,8 @@ import {
   getGroupMembersRef,
   getMessagesRef,
   getParticipationsRef,
-  queryUserMemberships,
-  queryUserParticipations,
 } from '../firestore/references';
+import {queryUserMemberships, queryUserParticipations} from '../firestore/userQueries';
 
 async function hasSentMessage(thread: Thread, userId: string): Promise<boolean> {
   const {empty} = await getMessagesRef(thread).where('senderId', '==', userId).limit(1).get();

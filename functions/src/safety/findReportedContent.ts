@@ -1,18 +1,18 @@
 import type {Thread} from '@sillage/domain/chat/message';
+import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {ReportTarget} from '@sillage/domain/safety/report';
 import {compact} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {isActiveGroupMember} from '../activities/isActiveGroupMember';
 import {
   getActivitiesRef,
   getActivityDetailsRef,
-  getGroupsRef,
   getMessagesRef,
-  getParticipationsRef,
   getUsersRef,
 } from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
+import {findGroup, isActiveGroupMember} from '../groups/readGroup';
+import {findParticipation} from '../participations/readParticipation';
 import {canSeeAlias} from './canSeeAlias';
 import type {Report} from './reports';
 
@@ -22,34 +22,26 @@ function joinTexts(texts: (string | null | undefined)[]): string {
   return compact(texts).join('\n');
 }
 
-async function findStatus(transaction: Transaction, activityId: string, userId: string) {
-  const participation = await findDocument(
-    transaction,
-    getParticipationsRef(activityId).doc(userId),
-  );
-  return participation?.status;
-}
-
 async function findActivityContent(
   transaction: Transaction,
   reporterId: string,
   activityId: string,
 ): Promise<ReportedContent | null> {
-  const [activity, details, status] = await Promise.all([
+  const [activity, details, participation] = await Promise.all([
     findDocument(transaction, getActivitiesRef().doc(activityId)),
     findDocument(transaction, getActivityDetailsRef(activityId)),
-    findStatus(transaction, activityId, reporterId),
+    findParticipation(transaction, activityId, reporterId),
   ]);
   if (!activity || !details) {
     return null;
   }
   const isVisible =
     activity.visibility === 'public' ||
-    status === 'pending' ||
-    status === 'accepted' ||
+    participation?.status === 'pending' ||
+    isAccepted(participation) ||
     (await isActiveGroupMember(transaction, activity.groupId, reporterId));
   const {title, sport, notes, raceName, raceInfo, interests} = activity;
-  const meetLabel = status === 'accepted' ? details.meetLabel : null;
+  const meetLabel = isAccepted(participation) ? details.meetLabel : null;
   const reportedText = joinTexts([
     title,
     sport,
@@ -66,7 +58,7 @@ async function findGroupContent(
   transaction: Transaction,
   groupId: string,
 ): Promise<ReportedContent | null> {
-  const group = await findDocument(transaction, getGroupsRef().doc(groupId));
+  const group = await findGroup(transaction, groupId);
   return (
     group && {
       authorId: group.adminId,
@@ -82,7 +74,7 @@ async function canReadThread(
 ): Promise<boolean> {
   return threadType === 'group'
     ? isActiveGroupMember(transaction, threadId, userId)
-    : (await findStatus(transaction, threadId, userId)) === 'accepted';
+    : isAccepted(await findParticipation(transaction, threadId, userId));
 }
 
 async function findMessageContent(

@@ -4,20 +4,20 @@ import type {Thread} from '@sillage/domain/chat/message';
 import {inboxEntrySchema} from '@sillage/domain/notifications/notification';
 import type {ReportReason, ReportTarget} from '@sillage/domain/safety/report';
 import {isSportId} from '@sillage/domain/sports/sports';
-import {getFirestore, type Transaction} from 'firebase-admin/firestore';
+import type {Transaction} from 'firebase-admin/firestore';
 
 import {applyCancellation} from '../activities/applyCancellation';
 import {findOrganiserId, getActivity} from '../activities/readActivity';
 import type {Dependencies} from '../Dependencies';
-import {createConverter} from '../firestore/createConverter';
+import {writePages} from '../firestore/paging';
 import {
   getActivitiesRef,
   getActivityDetailsRef,
+  getCollectionGroup,
   getGroupsRef,
   getMessagesRef,
 } from '../firestore/references';
 import {findDocument, runTransaction} from '../firestore/transactions';
-import {writePages} from '../firestore/writePages';
 import {eraseGroup} from '../groups/eraseGroup';
 import {findGroup, getGroup} from '../groups/readGroup';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
@@ -29,10 +29,7 @@ const HIDDEN_TEXT = '—';
 
 /** Inbox entries copy the title. The author's own notice keeps it, to say what was hidden. */
 function hideInboxTitles(field: 'activityId' | 'groupId', id: string): Promise<void> {
-  const entries = getFirestore()
-    .collectionGroup('notifications')
-    .withConverter(createConverter(inboxEntrySchema))
-    .where(field, '==', id);
+  const entries = getCollectionGroup('notifications', inboxEntrySchema).where(field, '==', id);
   return writePages(entries, (batch, snapshot) => {
     const {kind, activityId} = snapshot.data();
     const isAuthorNotice = kind === 'activityHidden' || kind === 'groupHidden';

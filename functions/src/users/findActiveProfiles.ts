@@ -1,7 +1,8 @@
 import type {User} from '@sillage/domain/users/user';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {getDeletedAccountRef, getUsersRef} from '../firestore/references';
+import {getTombstonesRef} from '../account/tombstones';
+import {getUsersRef} from '../firestore/references';
 
 /** Leaves out deleted and disabled accounts. `userIds` must not be empty. */
 export async function findActiveProfiles(
@@ -10,7 +11,7 @@ export async function findActiveProfiles(
 ): Promise<User[]> {
   const [profiles, tombstones] = await Promise.all([
     transaction.getAll(...userIds.map((userId) => getUsersRef().doc(userId))),
-    transaction.getAll(...userIds.map(getDeletedAccountRef)),
+    transaction.getAll(...userIds.map((userId) => getTombstonesRef().doc(userId))),
   ]);
   return profiles
     .filter((_profile, index) => !tombstones[index]?.exists)

@@ -1,18 +1,22 @@
 import type {Participation} from '@sillage/domain/participations/participation';
 import {dependencies, setUpBackend} from '@tests/support/backend';
 import {buildGroupMember, buildUser} from '@tests/support/documentFactories';
-import {storeActivity, storeMember, storeParticipation} from '@tests/support/storedFixtures';
+import {
+  storeActivity,
+  storeMember,
+  storeParticipation,
+  storeTombstone,
+} from '@tests/support/storedFixtures';
 import {addHours} from 'date-fns';
 import {range} from 'es-toolkit';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {
   getActivityDetailsRef,
-  getDeletedAccountRef,
   getGroupMembersRef,
   getParticipationsRef,
-  queryUserMemberships,
 } from '../firestore/references';
+import {queryUserMemberships} from '../firestore/userQueries';
 import {hasDenormalisedChange, propagateProfile} from './propagateProfile';
 
 setUpBackend();
@@ -64,7 +68,7 @@ test('does not restore a contact once the chat is read-only', async () => {
 
 test('writes nothing for an account that is being deleted', async () => {
   const {uid, readParticipation} = await storeParticipant('accepted');
-  await getDeletedAccountRef(uid).set({});
+  await storeTombstone(uid);
 
   await propagateProfile(dependencies, uid);
 

@@ -8,15 +8,16 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
-import {queryUserOffers, queryUserSeats} from '../account/userQueries';
 import type {Dependencies} from '../Dependencies';
 import {readPages} from '../firestore/paging';
-import {
-  getActivityDetailsRef,
-  queryUserMemberships,
-  queryUserParticipations,
-} from '../firestore/references';
+import {getActivityDetailsRef} from '../firestore/references';
 import {runTransaction} from '../firestore/transactions';
+import {
+  queryUserMemberships,
+  queryUserOffers,
+  queryUserParticipations,
+  queryUserSeats,
+} from '../firestore/userQueries';
 import {findActiveProfiles} from './findActiveProfiles';
 
 const DENORMALISED_FIELDS = ['alias', 'level', 'phone', 'contactEmail'] as const;

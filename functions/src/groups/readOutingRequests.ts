@@ -3,7 +3,7 @@ import type {Participation} from '@sillage/domain/participations/participation';
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {getActivity} from '../activities/readActivity';
-import {getParticipationsRef, queryUserParticipations} from '../firestore/references';
+import {queryUserParticipations} from '../firestore/userQueries';
 
 /** The member's pending requests on the group's members-only outings. */
 export async function readOutingRequests(
@@ -22,13 +22,4 @@ export async function readOutingRequests(
   return requests
     .filter(({activity}) => activity.groupId === groupId && activity.visibility === 'members')
     .map(({request}) => request);
-}
-
-export function withdrawOutingRequests(transaction: Transaction, requests: Participation[]): void {
-  for (const {activityId, userId} of requests) {
-    transaction.update(getParticipationsRef(activityId).doc(userId), {
-      status: 'withdrawn',
-      note: null,
-    });
-  }
 }

@@ -5,17 +5,22 @@ import {
   carpoolSeatSchema,
 } from '@sillage/domain/carpool/carpool';
 import {type Message, messageSchema} from '@sillage/domain/chat/message';
+import {type GroupMember, groupMemberSchema} from '@sillage/domain/groups/group';
+import {
+  type Participation,
+  participationSchema,
+} from '@sillage/domain/participations/participation';
 import {type BlockedUser, blockedUserSchema} from '@sillage/domain/safety/blockedUser';
-import {type DocumentData, getFirestore, type Query} from 'firebase-admin/firestore';
-import type {z} from 'zod';
+import type {Query} from 'firebase-admin/firestore';
 
-import {createConverter} from '../firestore/createConverter';
+import {getCollectionGroup} from './references';
 
-function getCollectionGroup<Model extends DocumentData>(
-  collectionId: string,
-  schema: z.ZodType<Model>,
-): Query<Model> {
-  return getFirestore().collectionGroup(collectionId).withConverter(createConverter(schema));
+export function queryUserParticipations(userId: string): Query<Participation> {
+  return getCollectionGroup('participations', participationSchema).where('userId', '==', userId);
+}
+
+export function queryUserMemberships(userId: string): Query<GroupMember> {
+  return getCollectionGroup('members', groupMemberSchema).where('userId', '==', userId);
 }
 
 export function queryUserMessages(userId: string): Query<Message> {
