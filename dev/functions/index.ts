@@ -11,7 +11,8 @@ import {SCHEDULED_JOBS} from '@functions/scheduledJobs';
 import {FUNCTIONS_REGION} from '@sillage/domain/callables/callables';
 import {systemClock} from '@sillage/domain/clock';
 import {initializeApp} from 'firebase-admin/app';
-import {onRequest} from 'firebase-functions/https';
+import {getFirestore} from 'firebase-admin/firestore';
+import {onCall, onRequest} from 'firebase-functions/https';
 import {setGlobalOptions} from 'firebase-functions/options';
 
 import {DEV_HASH_KEY} from './hashKey';
@@ -37,6 +38,14 @@ export = {
   checkHealth: onRequest((_request, response) => {
     response.sendStatus(200);
   }),
+
+  // The baseline of benchmarks/server/callables.benchmark.ts.
+  runEmptyTransaction: onCall(() =>
+    getFirestore().runTransaction(async (transaction) => {
+      const {ref} = await transaction.get(getFirestore().doc('benchmarks/baseline'));
+      transaction.set(ref, {updatedAt: new Date()});
+    }),
+  ),
 
   listSentPushes: onRequest((request, response) => {
     response.json(pushSender.sentPushes.filter(({userId}) => userId === request.query.userId));
