@@ -1,12 +1,16 @@
 import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {getErrorReason} from '@/utils/errors/readError';
+import {Input} from '@/components/blocks/Input/Input';
+import type {ConfirmationOptions} from '@/components/providers/ConfirmationProvider/ConfirmationContext';
+import {useConfirmation} from './useConfirmation';
 import {useOnlineGuard} from './useOnlineGuard';
+import {useShowError} from './useShowError';
 import {useToast} from './useToast';
 
-interface ActionOptions<Input, Result> {
+export interface ActionOptions<Input, Result> {
   perform: (input: Input) => Promise<Result>;
+  /** Makes the action ask first. Offline, it is refused before the question. */
+  getConfirmation?: (input: Input) => ConfirmationOptions;
   successMessage?: string;
   onSuccess?: (result: Result, input: Input) => void;
   /** Replaces the default, which shows the error's cause in a toast. */
@@ -22,12 +26,14 @@ export interface Action<Input = void> {
 /** A write: refused with a toast while offline, and run once however often it is tapped. */
 export function useAction<Input = void, Result = void>({
   perform,
+  getConfirmation,
   successMessage,
   onSuccess,
   onError,
 }: ActionOptions<Input, Result>): Action<Input> {
-  const {t} = useTranslation();
   const toast = useToast();
+  const showError = useShowError();
+  const requestConfirmation = useConfirmation();
   const checkOnline = useOnlineGuard();
   // `isPending` changes only at the next render, which a second tap can precede.
   const isRunning = useRef(false);
@@ -40,16 +46,29 @@ export function useAction<Input = void, Result = void>({
       }
       onSuccess?.(result, input);
     },
-    onError: onError ?? ((failure) => toast.showError(t(`errors.${getErrorReason(failure)}`))),
+    onError: onError ?? showError,
     onSettled() {
       isRunning.current = false;
     },
   });
 
-  function run(input: Input): void {
-    if (!isRunning.current && checkOnline()) {
+  function start(input: Input): void {
+    if (!isRunning.current) {
       isRunning.current = true;
       mutate(input);
+    }
+  }
+
+  function run(input: Input): void {
+    if (isRunning.current || !checkOnline()) {
+      return;
+    }
+    if (getConfirmation) {
+      void requestConfirmation(getConfirmation(input)).then(
+        (isConfirmed) => isConfirmed && start(input),
+      );
+    } else {
+      start(input);
     }
   }
 

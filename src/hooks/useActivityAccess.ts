@@ -10,6 +10,7 @@ import {type LiveQuery, useLiveQuery} from './useLiveQuery';
 import {useUserId} from './useUserId';
 
 export interface ActivityAccess {
+  activityId: string;
   /** Its data is null for an activity that does not exist. */
   activityQuery: LiveQuery<Activity | null>;
   /** Its data is null for a member who never asked. */
@@ -46,5 +47,5 @@ export function useActivityAccess(activityId: string): ActivityAccess {
     }
   }, [activityId, isLockedOut, queryClient]);
 
-  return {activityQuery, participationQuery, details: detailsQuery.data ?? null};
+  return {activityId, activityQuery, participationQuery, details: detailsQuery.data ?? null};
 }

@@ -3,8 +3,11 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from './useConfirmation';
 
-/** Asks before leaving a changed form. Call the result before navigating away after a save. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+/**
+ * Asks before leaving a changed form. After a save, pass the navigation to the returned function:
+ * it runs without the question, and only if the member has not closed the form meanwhile.
+ */
+export function useDiscardGuard(hasChanges: boolean): (navigate: () => void) => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -26,7 +29,10 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
     }
   });
 
-  return () => {
+  return (navigate) => {
     isSaved.current = true;
+    if (navigation.isFocused()) {
+      navigate();
+    }
   };
 }

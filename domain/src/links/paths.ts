@@ -12,6 +12,14 @@ export function getGroupPath(groupId: string): string {
   return getThreadPath({threadType: 'group', threadId: groupId});
 }
 
+export function getActivityLink(activityId: string): string {
+  return LINK_PREFIX + getActivityPath(activityId);
+}
+
+export function getGroupLink(groupId: string): string {
+  return LINK_PREFIX + getGroupPath(groupId);
+}
+
 export function getChatPath(thread: Thread): string {
   return `${getThreadPath(thread)}/chat`;
 }

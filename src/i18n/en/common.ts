@@ -22,6 +22,8 @@ export const common = {
   decrease: 'Decrease: {{label}}',
   hours: 'Hours',
   minutes: 'Minutes',
+  shareFailed: 'Sharing couldn’t be opened.',
+  loadMore: 'Load more',
   linkFailed: 'This link couldn’t be opened.',
   distanceAway: '{{distance}} away',
   states: {

@@ -22,6 +22,7 @@ export const safety = {
     done: 'Report sent. Thank you.',
   },
   block: {
+    action: 'Block {{alias}}',
     title: 'Block {{alias}}?',
     message:
       'You’ll no longer see their messages, or their requests to join your activities. They won’t be told. You can unblock them in Settings.',

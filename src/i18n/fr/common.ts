@@ -24,6 +24,8 @@ export const common: typeof english = {
   decrease: 'Diminuer : {{label}}',
   hours: 'Heures',
   minutes: 'Minutes',
+  shareFailed: 'Impossible d’ouvrir le partage.',
+  loadMore: 'Voir la suite',
   linkFailed: 'Impossible d’ouvrir ce lien.',
   distanceAway: 'à {{distance}}',
   states: {

@@ -25,6 +25,7 @@ export const safety: typeof english = {
     done: 'Signalement envoyé. Merci.',
   },
   block: {
+    action: 'Bloquer {{alias}}',
     title: 'Bloquer {{alias}} ?',
     message:
       'Tu ne verras plus ses messages, ni ses demandes pour tes activités. Cette personne n’en saura rien. Tu pourras la débloquer dans les réglages.',

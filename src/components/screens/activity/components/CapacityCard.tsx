@@ -7,7 +7,7 @@ import {twMerge} from 'tailwind-merge';
 import {CapacityBadge} from '@/components/blocks/CapacityBadge/CapacityBadge';
 import {Card} from '@/components/blocks/Card/Card';
 import {Text} from '@/components/blocks/Text/Text';
-import {formatAttendance} from '../formatAttendance';
+import {formatAttendance} from '@/utils/format/formatAttendance';
 
 const MAX_SEGMENT_COUNT = 15;
 

@@ -3,13 +3,12 @@ import {isOrganiser} from '@sillage/domain/participations/viewerActions';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {twMerge} from 'tailwind-merge';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
-import {Divider} from '@/components/blocks/Divider/Divider';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {LevelIndicator} from '@/components/blocks/LevelIndicator/LevelIndicator';
 import {Row} from '@/components/blocks/Row/Row';
+import {RowGroupItem} from '@/components/blocks/RowGroupItem/RowGroupItem';
 import {useUserId} from '@/hooks/useUserId';
 import {useContactActions} from '../hooks/useContactActions';
 
@@ -20,7 +19,6 @@ interface ParticipantRowProps {
   onOpenMenu: (participant: Participation) => void;
 }
 
-/** Consecutive rows of a virtualised list form one card. */
 export const ParticipantRow = memo(function ParticipantRow({
   participant,
   isFirst,
@@ -33,14 +31,7 @@ export const ParticipantRow = memo(function ParticipantRow({
   const {alias} = participant;
 
   return (
-    <View
-      className={twMerge(
-        'bg-card px-4',
-        isFirst && 'rounded-t-[18px]',
-        isLast && 'rounded-b-[18px]',
-      )}
-    >
-      {!isFirst && <Divider />}
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <Row
         leading={<Avatar name={alias} />}
         title={alias}
@@ -72,6 +63,6 @@ export const ParticipantRow = memo(function ParticipantRow({
           )
         }
       />
-    </View>
+    </RowGroupItem>
   );
 });

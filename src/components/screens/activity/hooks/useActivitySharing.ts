@@ -1,9 +1,8 @@
 import type {Activity} from '@sillage/domain/activities/activity';
-import {getActivityPath, LINK_PREFIX} from '@sillage/domain/links/paths';
+import {getActivityLink} from '@sillage/domain/links/paths';
 import {useTranslation} from 'react-i18next';
-import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
-import {useToast} from '@/hooks/useToast';
+import {useShareText} from '@/hooks/useShareText';
 
 interface ActivitySharing {
   shareLink: () => void;
@@ -13,9 +12,8 @@ interface ActivitySharing {
 
 export function useActivitySharing(activity: Activity): ActivitySharing {
   const {t} = useTranslation();
-  const {shareSheet} = useDependencies();
   const formatter = useFormatter();
-  const toast = useToast();
+  const shareText = useShareText();
 
   // The text may be read days later, when "Tomorrow" would be wrong.
   function formatAbsoluteTime(date: Date): string {
@@ -25,10 +23,6 @@ export function useActivitySharing(activity: Activity): ActivitySharing {
     });
   }
 
-  function shareText(text: string): void {
-    shareSheet.shareText(text).catch(() => toast.showError(t('activity.share.failed')));
-  }
-
   return {
     shareLink: () =>
       shareText(
@@ -36,7 +30,7 @@ export function useActivitySharing(activity: Activity): ActivitySharing {
           title: activity.title,
           start: formatAbsoluteTime(activity.startAt),
           commune: activity.areaLabel,
-          url: LINK_PREFIX + getActivityPath(activity.id),
+          url: getActivityLink(activity.id),
         }),
       ),
     sharePlan: () =>

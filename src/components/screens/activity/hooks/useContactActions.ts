@@ -1,28 +1,24 @@
 import type {Participation} from '@sillage/domain/participations/participation';
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
-import {useDependencies} from '@/hooks/useDependencies';
-import {useToast} from '@/hooks/useToast';
+import {useOpenUrl} from '@/hooks/useOpenUrl';
+import {formatPhone} from '@/utils/format/formatPhone';
 
 type Contact = Pick<Participation, 'alias' | 'phone' | 'contactEmail'>;
 
 /** Lists the ways to reach a member, the phone first. */
 export function useContactActions(): (contact: Contact) => SheetAction[] {
   const {t} = useTranslation();
-  const {externalApps} = useDependencies();
-  const toast = useToast();
+  const openUrl = useOpenUrl();
 
   function openContact(url: string, contact: string): void {
-    externalApps
-      .openUrl(url)
-      .catch(() => toast.showError(t('requests.member.contactFailed', {contact})));
+    openUrl(url, t('requests.member.contactFailed', {contact}));
   }
 
   return ({alias, phone, contactEmail}) => {
     const actions: SheetAction[] = [];
     if (phone) {
-      const description = parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+      const description = formatPhone(phone);
       actions.push({
         icon: 'phone-outline',
         label: t('requests.member.call', {alias}),

@@ -33,3 +33,5 @@ export const SECTIONS: SectionDefinition[] = [
   {Section: GroupSection, fieldNames: []},
   {Section: RepeatSection, fieldNames: []},
 ];
+
+export const ERROR_FIELD_NAMES = SECTIONS.flatMap(({fieldNames}) => fieldNames);

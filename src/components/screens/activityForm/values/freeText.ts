@@ -1,21 +1,14 @@
 import {INTEREST_IDS} from '@sillage/domain/activities/interests';
 import {SPORT_IDS} from '@sillage/domain/sports/sports';
-import {deburr, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
+import {findByLabel} from '@/utils/findByLabel';
 import type {LabelFormatter} from '@/utils/format/createLabelFormatter';
 
 export type Labels = Pick<LabelFormatter, 'formatSport' | 'formatInterest'>;
 
-function toComparableText(text: string): string {
-  return deburr(text).trim().toLowerCase();
-}
-
-function findByLabel(text: string, ids: string[], formatLabel: (id: string) => string): string {
-  return ids.find((id) => toComparableText(formatLabel(id)) === toComparableText(text)) ?? text;
-}
-
 /** A listed sport that was typed out becomes its id, so that filters find the activity. */
 export function resolveSport(text: string, {formatSport}: Labels): string {
-  return findByLabel(text, [...SPORT_IDS], formatSport);
+  return findByLabel(text, SPORT_IDS, formatSport);
 }
 
 /** Appends the comma-separated interests of `text`, without duplicates. */

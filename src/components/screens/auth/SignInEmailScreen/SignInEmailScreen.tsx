@@ -2,15 +2,14 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {signInCodeRequestSchema} from '@sillage/domain/auth/signInInput';
 import {LIMITS} from '@sillage/domain/limits';
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
 import {Text} from '@/components/blocks/Text/Text';
-import {TextField} from '@/components/blocks/TextField/TextField';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useFormatter} from '@/hooks/useFormatter';
 import {useLocale} from '@/hooks/useLocale';
 import type {ScreenProps} from '@/routes/routeParams';
 import {CallStatus} from '../components/CallStatus';
@@ -21,7 +20,7 @@ const formSchema = signInCodeRequestSchema.pick({email: true});
 export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): ReactElement {
   const {t} = useTranslation();
   const {authService} = useDependencies();
-  const {formatFieldError} = useFormatter();
+
   const locale = useLocale();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
@@ -52,28 +51,21 @@ export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): Rea
         </Text>
         <Text color="muted">{t('auth.email.introduction', LIMITS)}</Text>
       </View>
-      <Controller
+      <FormTextField
         control={control}
         name="email"
-        render={({field, fieldState}) => (
-          <TextField
-            ref={field.ref}
-            label={t('auth.email.label')}
-            hint={t('auth.email.hint')}
-            placeholder={t('auth.email.placeholder')}
-            error={formatFieldError(fieldState.error)}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={submitForm}
-            autoFocus
-            autoCapitalize="none"
-            autoComplete="email"
-            autoCorrect={false}
-            inputMode="email"
-            returnKeyType="send"
-            submitBehavior="submit"
-          />
-        )}
+        label={t('auth.email.label')}
+        hint={t('auth.email.hint')}
+        placeholder={t('auth.email.placeholder')}
+
+        onSubmitEditing={submitForm}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="send"
+        submitBehavior="submit"
       />
     </FormScreen>
   );

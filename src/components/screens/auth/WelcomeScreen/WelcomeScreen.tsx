@@ -1,5 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
-import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
@@ -10,6 +8,7 @@ import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {Logo} from '@/components/blocks/Logo/Logo';
 import {Palette} from '@/components/blocks/Palette/Palette';
 import {Text} from '@/components/blocks/Text/Text';
+import {FocusedStatusBar} from '@/components/screens/common/FocusedStatusBar/FocusedStatusBar';
 import {LegalLinks} from '@/components/screens/legal/LegalLinks/LegalLinks';
 import type {ScreenProps} from '@/routes/routeParams';
 import {LANDSCAPE_PALETTES} from '@/theme/landscapePalettes';
@@ -21,12 +20,11 @@ const COMPACT_MAX_HEIGHT = 700;
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isCompact = useWindowDimensions().height < COMPACT_MAX_HEIGHT;
 
   return (
     <Palette scheme="dark">
-      {isFocused && <StatusBar style="light" />}
+      <FocusedStatusBar style="light" />
       <View className="flex-1" style={{backgroundColor: PALETTE.ground}}>
         <ScrollView bounces={false} contentContainerClassName="grow">
           <View

@@ -1,25 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Activity} from '@sillage/domain/activities/activity';
+import type {Participation} from '@sillage/domain/participations/participation';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LockedState} from '@/components/blocks/LockedState/LockedState';
-import {NotFoundState} from '@/components/blocks/NotFoundState/NotFoundState';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import type {ActivityAccess} from '@/hooks/useActivityAccess';
+import {ActivityNotFound} from '../ActivityNotFound/ActivityNotFound';
 import {QueryPlaceholder} from '../QueryPlaceholder/QueryPlaceholder';
 
 interface ParticipantGateProps {
   access: ActivityAccess;
+  /** By default, any accepted member. */
+  isAllowed?: (participation: Participation) => boolean;
   lockedTitle: string;
   lockedMessage: string;
   skeleton: ReactNode;
-  children: (activity: Activity) => ReactElement;
+  children: (activity: Activity, participation: Participation) => ReactElement;
 }
 
-/** Renders `children` for an accepted member, and otherwise the state that says why not. */
+/** Renders `children` for an allowed member, and otherwise the state that says why not. */
 export function ParticipantGate({
-  access: {activityQuery, participationQuery},
+  access: {activityId, activityQuery, participationQuery},
+  isAllowed = isAccepted,
   lockedTitle,
   lockedMessage,
   skeleton,
@@ -29,23 +33,28 @@ export function ParticipantGate({
   const navigation = useNavigation();
   const activity = activityQuery.data;
   const participation = participationQuery.data;
-  const backAction = {label: t('common.back'), onPress: () => navigation.goBack()};
+  const hasAccess = participation && isAllowed(participation);
+
+  function openActivity(): void {
+    navigation.navigate('ActivityDetail', {activityId}, {pop: true});
+  }
 
   function renderState(): ReactElement {
     if (activity === null) {
-      return <NotFoundState title={t('errors.not_found')} secondaryAction={backAction} />;
+      return <ActivityNotFound />;
     }
-    if (participation !== undefined && !isAccepted(participation)) {
-      return (
-        <LockedState title={lockedTitle} message={lockedMessage} secondaryAction={backAction} />
-      );
+    if (participation === undefined) {
+      return <QueryPlaceholder query={participationQuery} skeleton={skeleton} />;
     }
-    const query = participation === undefined ? participationQuery : activityQuery;
-    return <QueryPlaceholder query={query} skeleton={skeleton} />;
+    if (hasAccess) {
+      return <QueryPlaceholder query={activityQuery} skeleton={skeleton} />;
+    }
+    const action = {label: t('requests.openActivity'), onPress: openActivity};
+    return <LockedState title={lockedTitle} message={lockedMessage} action={action} />;
   }
 
-  return activity && isAccepted(participation ?? null) ? (
-    children(activity)
+  return activity && hasAccess ? (
+    children(activity, participation)
   ) : (
     <Screen edges={['bottom']}>{renderState()}</Screen>
   );

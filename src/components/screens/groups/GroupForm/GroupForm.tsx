@@ -7,19 +7,19 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
 import {Landscape} from '@/components/blocks/Landscape/Landscape';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useAction} from '@/hooks/useAction';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {usePremiumGate} from '@/hooks/usePremiumGate';
-import {useToast} from '@/hooks/useToast';
+import {useShowFormError} from '@/hooks/useShowFormError';
 import {getCoverPalette} from '@/theme/identityColors';
-import {getErrorReason, getFieldErrors} from '@/utils/errors/readError';
+import {getErrorReason} from '@/utils/errors/readError';
 import {invalidateGroupLists} from '../groupCache';
 import {AreaField} from './components/AreaField';
-import {GroupTextField} from './components/GroupTextField';
 import {KindField} from './components/KindField';
 import type {GroupFormValues, GroupInput} from './groupFormValues';
 
-const SHOWN_ERROR_FIELDS = ['name', 'areaLabel', 'lat', 'description'] as const;
+const ERROR_FIELD_NAMES = ['name', 'areaLabel', 'lat', 'description'] as const;
 
 interface GroupFormProps {
   defaultValues: Partial<GroupFormValues> & Pick<GroupFormValues, 'groupId'>;
@@ -41,7 +41,7 @@ export function GroupForm({
 }: GroupFormProps): ReactElement {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
-  const toast = useToast();
+
   const {control, formState, handleSubmit, setError} = useForm<
     GroupFormValues,
     unknown,
@@ -50,15 +50,15 @@ export function GroupForm({
     resolver: zodResolver(groupInputSchema),
     defaultValues,
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const leaveSavedForm = useDiscardGuard(formState.isDirty);
+  const showFormError = useShowFormError(setError, ERROR_FIELD_NAMES);
 
   const saving = useAction({
     perform: save,
     successMessage,
     onSuccess() {
       invalidateGroupLists(queryClient);
-      allowLeaving();
-      onSaved();
+      leaveSavedForm(onSaved);
     },
     onError: handleError,
   });
@@ -66,16 +66,11 @@ export function GroupForm({
   const openPremium = usePremiumGate(submit);
 
   function handleError(error: Error): void {
-    const reason = getErrorReason(error);
-    if (reason === 'premium_required') {
+    if (getErrorReason(error) === 'premium_required') {
       openPremium('groupCreation');
-      return;
+    } else {
+      showFormError(error);
     }
-    const fieldErrors = getFieldErrors(error);
-    for (const name of SHOWN_ERROR_FIELDS.filter((field) => field in fieldErrors)) {
-      setError(name, {message: fieldErrors[name]});
-    }
-    toast.showError(t(`errors.${reason}`));
   }
 
   return (
@@ -87,7 +82,7 @@ export function GroupForm({
           className="aspect-[3/1] w-full rounded-card"
         />
       )}
-      <GroupTextField
+      <FormTextField
         control={control}
         name="name"
         label={t('groups.form.name')}
@@ -97,7 +92,7 @@ export function GroupForm({
       />
       <KindField control={control} />
       <AreaField control={control} />
-      <GroupTextField
+      <FormTextField
         multiline
         control={control}
         name="description"

@@ -5,13 +5,13 @@ import {View} from 'react-native';
 import {invalidateActivityLists} from '@/cache/activityCache';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
+import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useGroupAccess} from '@/hooks/useGroupAccess';
 import {BackButton} from '@/routes/BackButton';
 import type {ScreenProps} from '@/routes/routeParams';
 import {GroupNotFound} from '../components/GroupNotFound';
 import {invalidateGroupLists} from '../groupCache';
-import {useConfirmedAction} from '../hooks/useConfirmedAction';
 import {GroupPage} from './components/GroupPage';
 import {GroupSkeleton} from './components/GroupSkeleton';
 
@@ -23,13 +23,13 @@ export function GroupScreen({navigation, route}: ScreenProps<'Group'>): ReactEle
   const {groupQuery, membershipQuery} = useGroupAccess(groupId);
   const group = groupQuery.data;
 
-  const deletion = useConfirmedAction({
-    confirmation: {
+  const deletion = useAction({
+    getConfirmation: () => ({
       title: t('groups.deletion.title', {name: group?.name}),
       message: t('groups.deletion.message'),
       confirmLabel: t('groups.deletion.confirm'),
       isDestructive: true,
-    },
+    }),
     perform: () => groupService.deleteGroup(groupId),
     successMessage: t('groups.deletion.done'),
     onSuccess() {

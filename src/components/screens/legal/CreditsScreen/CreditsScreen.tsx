@@ -6,20 +6,14 @@ import {Row} from '@/components/blocks/Row/Row';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {Text} from '@/components/blocks/Text/Text';
-import {useDependencies} from '@/hooks/useDependencies';
 import {useHeader} from '@/hooks/useHeader';
-import {useToast} from '@/hooks/useToast';
+import {useOpenUrl} from '@/hooks/useOpenUrl';
 import {DATA_SOURCES} from './dataSources';
 
 export function CreditsScreen(): ReactElement {
   const {t} = useTranslation();
-  const {externalApps} = useDependencies();
-  const toast = useToast();
+  const openUrl = useOpenUrl();
   useHeader({title: t('legal.titles.Credits')});
-
-  function openSource(url: string): void {
-    externalApps.openUrl(url).catch(() => toast.showError(t('common.linkFailed')));
-  }
 
   return (
     <Screen edges={['bottom']}>
@@ -33,7 +27,7 @@ export function CreditsScreen(): ReactElement {
               subtitle={`${t(`legal.credits.contents.${content}`)}\n${licence ?? t('legal.credits.publicDomain')}`}
               trailing={<Icon name="open-in-new" size={18} color="muted" />}
               hasChevron={false}
-              onPress={() => openSource(url)}
+              onPress={() => openUrl(url)}
             />
           ))}
         </RowGroup>

@@ -1,12 +1,11 @@
 import {isPremium, type Subscription} from '@sillage/domain/premium/subscription';
-import {useTranslation} from 'react-i18next';
 import {getSubscriptionsUrl} from '@/adapters/billing/getSubscriptionsUrl';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useLiveQuery} from '@/hooks/useLiveQuery';
 import {useNow} from '@/hooks/useNow';
+import {useOpenUrl} from '@/hooks/useOpenUrl';
 import {useProfile} from '@/hooks/useProfile';
-import {useToast} from '@/hooks/useToast';
 
 export interface PremiumStatus {
   state: 'free' | Subscription['state'];
@@ -19,10 +18,9 @@ export interface PremiumStatus {
 
 /** `premiumUntil` decides. The subscription only adds the grace state and the store. */
 export function usePremiumStatus(): PremiumStatus {
-  const {t} = useTranslation();
-  const {externalApps, premiumService} = useDependencies();
+  const {premiumService} = useDependencies();
   const {formatDatePattern} = useFormatter();
-  const toast = useToast();
+  const openUrl = useOpenUrl();
   const profile = useProfile();
   const hasPremium = isPremium(profile, useNow());
   const {data: subscription} = useLiveQuery<Subscription | null>({
@@ -41,10 +39,6 @@ export function usePremiumStatus(): PremiumStatus {
     state: getState(),
     hasPremium,
     endDate: profile.premiumUntil ? formatDatePattern(profile.premiumUntil, 'PPP') : '',
-    openStorePage() {
-      externalApps
-        .openUrl(getSubscriptionsUrl(subscription?.store))
-        .catch(() => toast.showError(t('common.linkFailed')));
-    },
+    openStorePage: () => openUrl(getSubscriptionsUrl(subscription?.store)),
   };
 }

@@ -15,16 +15,11 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>): Rea
   const {profileService} = useDependencies();
   const profile = useProfile();
   const form = useProfileForm(profile);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
   const saving = useAction({
     perform: (input: ProfileInput) => profileService.updateProfile(profile.id, input),
     successMessage: t('profile.saved'),
-    onSuccess() {
-      allowLeaving();
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    onSuccess: () => leaveSavedForm(() => navigation.goBack()),
   });
   useHeader({title: t('profile.edit')});
 

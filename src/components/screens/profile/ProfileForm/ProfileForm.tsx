@@ -8,10 +8,10 @@ import {Banner} from '@/components/blocks/Banner/Banner';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import type {Action} from '@/hooks/useAction';
 import {HomeField} from './components/HomeField';
 import {LevelField} from './components/LevelField';
-import {ProfileTextField} from './components/ProfileTextField';
 import {SportsField} from './components/SportsField';
 import type {ProfileFormApi} from './hooks/useProfileForm';
 import type {ProfileFormValues} from './profileFormValues';
@@ -49,13 +49,15 @@ export function ProfileForm({form, saving, header}: ProfileFormProps): ReactElem
       }
     >
       {header}
-      <ProfileTextField
+      <FormTextField
         control={control}
         name="alias"
         label={t('profile.form.alias')}
         hint={t('profile.form.aliasHint')}
         autoCapitalize="words"
         autoComplete="nickname"
+        autoCorrect={false}
+        returnKeyType="done"
       />
       <LevelField control={control} />
       <SportsField control={control} />
@@ -64,14 +66,16 @@ export function ProfileForm({form, saving, header}: ProfileFormProps): ReactElem
         <SectionTitle size="large" title={t('profile.contact.title')} />
         <Banner tone="success" icon="shield-lock-outline" message={t('profile.contact.audience')} />
       </View>
-      <ProfileTextField
+      <FormTextField
         control={control}
         name="phone"
         label={t('profile.form.phone')}
         autoComplete="tel"
         inputMode="tel"
+        autoCorrect={false}
+        returnKeyType="done"
       />
-      <ProfileTextField
+      <FormTextField
         control={control}
         name="contactEmail"
         label={t('profile.form.contactEmail')}
@@ -79,6 +83,8 @@ export function ProfileForm({form, saving, header}: ProfileFormProps): ReactElem
         autoCapitalize="none"
         autoComplete="email"
         inputMode="email"
+        autoCorrect={false}
+        returnKeyType="done"
       />
     </FormScreen>
   );

@@ -13,10 +13,9 @@ import {OptionRow} from '@/components/blocks/OptionRow/OptionRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Text} from '@/components/blocks/Text/Text';
-import {TextField} from '@/components/blocks/TextField/TextField';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useFormatter} from '@/hooks/useFormatter';
 
 type Report = z.output<typeof reportInputSchema>;
 
@@ -29,7 +28,7 @@ interface ReportSheetProps {
 export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
   const {t} = useTranslation();
   const {safetyService} = useDependencies();
-  const {formatFieldError} = useFormatter();
+
   const {control, handleSubmit, reset} = useForm({resolver: zodResolver(reportInputSchema)});
 
   // The draft and its id survive closing the sheet, until another target replaces them.
@@ -87,19 +86,12 @@ export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
           </View>
         )}
       />
-      <Controller
+      <FormTextField
+        multiline
         control={control}
         name="comment"
-        render={({field, fieldState}) => (
-          <TextField
-            multiline
-            label={t('safety.report.comment')}
-            hint={t('safety.report.emergency')}
-            error={formatFieldError(fieldState.error)}
-            value={field.value ?? ''}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('safety.report.comment')}
+        hint={t('safety.report.emergency')}
       />
     </Sheet>
   );

@@ -13,7 +13,6 @@ import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {Text} from '@/components/blocks/Text/Text';
 import {usePremiumStatus} from '@/components/screens/premium/hooks/usePremiumStatus';
 import {useAction} from '@/hooks/useAction';
-import {useConfirmation} from '@/hooks/useConfirmation';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useHeader} from '@/hooks/useHeader';
 import {useSignOut} from '@/hooks/useSignOut';
@@ -29,11 +28,17 @@ const EFFECTS = [
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation();
   const {accountService} = useDependencies();
-  const requestConfirmation = useConfirmation();
+
   const {openStorePage} = usePremiumStatus();
   const signOut = useSignOut();
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
   const deletion = useAction({
+    getConfirmation: () => ({
+      title: t('settings.deletion.confirmTitle'),
+      message: t('settings.deletion.confirmMessage'),
+      confirmLabel: t('settings.deletion.confirm'),
+      isDestructive: true,
+    }),
     perform: () => accountService.deleteAccount(shouldEraseMessages),
     successMessage: t('settings.deletion.done'),
     onSuccess: () => signOut.run(),
@@ -41,18 +46,6 @@ export function DeleteAccountScreen(): ReactElement {
   });
   const isBusy = deletion.isPending || signOut.isPending;
   useHeader({title: t('settings.deletion.title')});
-
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.deletion.confirmTitle'),
-      message: t('settings.deletion.confirmMessage'),
-      confirmLabel: t('settings.deletion.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.run();
-    }
-  }
 
   return (
     <Screen>
@@ -100,7 +93,7 @@ export function DeleteAccountScreen(): ReactElement {
           variant="destructive"
           label={t(isBusy ? 'settings.deletion.pending' : 'settings.deletion.submit')}
           isBusy={isBusy}
-          onPress={() => void handleDelete()}
+          onPress={deletion.run}
         />
       </BottomBar>
     </Screen>

@@ -3,17 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Row} from '@/components/blocks/Row/Row';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useToast} from '@/hooks/useToast';
+import {useOpenUrl} from '@/hooks/useOpenUrl';
 
 export function SupportRow(): ReactElement {
   const {t} = useTranslation();
-  const {externalApps, supportEmail} = useDependencies();
-  const toast = useToast();
+  const {supportEmail} = useDependencies();
+  const openUrl = useOpenUrl();
 
   function handlePress(): void {
-    externalApps
-      .openUrl(`mailto:${supportEmail}`)
-      .catch(() => toast.showError(t('settings.support.failed', {email: supportEmail})));
+    openUrl(`mailto:${supportEmail}`, t('settings.support.failed', {email: supportEmail}));
   }
 
   return (

@@ -10,7 +10,7 @@ import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {Skeleton} from '@/components/blocks/Skeleton/Skeleton';
 import {SkeletonGroup} from '@/components/blocks/SkeletonGroup/SkeletonGroup';
-import {ActivityNotFound} from '@/components/screens/activity/components/ActivityNotFound';
+import {ActivityNotFound} from '@/components/screens/common/ActivityNotFound/ActivityNotFound';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
 import type {LiveQuery} from '@/hooks/useLiveQuery';
 import {getErrorReason} from '@/utils/errors/readError';

@@ -1,22 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
-import {hasUnreadMessages} from '@sillage/domain/chat/message';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomBar} from '@/components/blocks/BottomBar/BottomBar';
 import {Button} from '@/components/blocks/Button/Button';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {useHasUnreadMessages} from '@/hooks/useHasUnreadMessages';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import {usePendingRequests} from '@/hooks/usePendingRequests';
-import {useThreadState} from '@/hooks/useThreadState';
 import type {ActivityView} from '../ActivityView';
 import {useExitAction} from '../hooks/useExitAction';
 import {useIsCompact} from '../hooks/useIsCompact';
-import {useOpenForm} from '../hooks/useOpenForm';
 
 function RequestsButton({activityId}: {activityId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: requests = [], hasMore} = usePendingRequests(activityId, true);
+  const {data: requests = [], hasMore} = usePendingRequests(activityId);
   const total = hasMore ? `${requests.length}+` : String(requests.length);
 
   return (
@@ -35,10 +34,7 @@ function RequestsButton({activityId}: {activityId: string}): ReactElement {
 function ChatButton({view: {activity, details, actions}}: {view: ActivityView}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const threadState = useThreadState(activity.id);
-  const hasUnread =
-    threadState !== undefined &&
-    hasUnreadMessages(details?.lastMessageAt ?? null, threadState.lastReadAt);
+  const hasUnread = useHasUnreadMessages(activity.id, details?.lastMessageAt ?? null);
   const isPrimary = !actions.canManageRequests;
 
   return (
@@ -82,7 +78,7 @@ function CarpoolButton({view: {activity, actions}}: {view: ActivityView}): React
 export function MemberActionBar({view}: {view: ActivityView}): ReactElement {
   const {activity, actions} = view;
   const {t} = useTranslation();
-  const openForm = useOpenForm();
+  const openActivityForm = useOpenActivityForm();
   const departure = useExitAction('leave', activity.id);
 
   return (
@@ -103,7 +99,7 @@ export function MemberActionBar({view}: {view: ActivityView}): ReactElement {
           variant="secondary"
           icon="repeat"
           label={t('activity.actions.proposeAgain')}
-          onPress={() => openForm({templateActivityId: activity.id})}
+          onPress={() => openActivityForm({templateActivityId: activity.id})}
           className="grow"
         />
       )}

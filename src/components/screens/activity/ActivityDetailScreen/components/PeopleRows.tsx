@@ -11,10 +11,10 @@ import {CapacityBadge} from '@/components/blocks/CapacityBadge/CapacityBadge';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Row} from '@/components/blocks/Row/Row';
 import {Text} from '@/components/blocks/Text/Text';
-import {formatAttendance} from '@/components/screens/activity/formatAttendance';
 import {useContactActions} from '@/components/screens/activity/hooks/useContactActions';
 import {useParticipations} from '@/hooks/useParticipations';
 import {useUserId} from '@/hooks/useUserId';
+import {formatAttendance} from '@/utils/format/formatAttendance';
 import {useIsCompact} from '../hooks/useIsCompact';
 
 function formatLimits(t: TFunction, activity: Activity): string {
@@ -68,7 +68,7 @@ export function ParticipantsRow({activity}: {activity: Activity}): ReactElement 
   const {t} = useTranslation();
   const navigation = useNavigation();
   // Loading the first page here also puts the contacts in the offline cache for the day itself.
-  const {data: participants} = useParticipations(activity.id, 'accepted', true);
+  const {data: participants} = useParticipations(activity.id, 'accepted');
   return (
     <CapacityRow
       activity={activity}

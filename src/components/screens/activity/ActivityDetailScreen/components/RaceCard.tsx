@@ -6,13 +6,13 @@ import {Card} from '@/components/blocks/Card/Card';
 import {IconTile} from '@/components/blocks/IconTile/IconTile';
 import {LinkedText} from '@/components/blocks/LinkedText/LinkedText';
 import {Text} from '@/components/blocks/Text/Text';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import {getSportAppearance} from '@/theme/sportAppearance';
 import type {ActivityView} from '../ActivityView';
-import {useOpenForm} from '../hooks/useOpenForm';
 
 export function RaceCard({view: {activity, actions}}: {view: ActivityView}): ReactElement {
   const {t} = useTranslation();
-  const openForm = useOpenForm();
+  const openActivityForm = useOpenActivityForm();
 
   return (
     <Card className="gap-3">
@@ -36,7 +36,7 @@ export function RaceCard({view: {activity, actions}}: {view: ActivityView}): Rea
           size="medium"
           icon="timer-outline"
           label={t('activity.race.proposeTraining')}
-          onPress={() => openForm({raceActivityId: activity.id})}
+          onPress={() => openActivityForm({raceActivityId: activity.id})}
         />
       )}
     </Card>

@@ -1,15 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {participationRequestSchema} from '@sillage/domain/participations/participationInput';
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Text} from '@/components/blocks/Text/Text';
-import {TextField} from '@/components/blocks/TextField/TextField';
 import {useActivityAction} from '@/components/screens/activity/hooks/useActivityAction';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useFormatter} from '@/hooks/useFormatter';
 import {usePushPrompt} from '@/hooks/usePushPrompt';
 
 const noteFormSchema = participationRequestSchema.pick({note: true});
@@ -24,7 +23,7 @@ interface RequestSheetProps {
 export function RequestSheet({activityId, isOpen, onClose}: RequestSheetProps): ReactElement {
   const {t} = useTranslation();
   const {participationService} = useDependencies();
-  const formatter = useFormatter();
+
   const promptForPush = usePushPrompt();
   const {control, handleSubmit, reset} = useForm({
     resolver: zodResolver(noteFormSchema),
@@ -55,20 +54,12 @@ export function RequestSheet({activityId, isOpen, onClose}: RequestSheetProps): 
       }
     >
       <Text color="muted">{t('activity.request.explanation')}</Text>
-      <Controller
+      <FormTextField
+        multiline
         control={control}
         name="note"
-        render={({field, fieldState}) => (
-          <TextField
-            multiline
-            label={t('activity.request.note')}
-            placeholder={t('activity.request.placeholder')}
-            value={String(field.value ?? '')}
-            error={formatter.formatFieldError(fieldState.error)}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-          />
-        )}
+        label={t('activity.request.note')}
+        placeholder={t('activity.request.placeholder')}
       />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type {Activity, ActivityDetails} from '@sillage/domain/activities/activity';
-import {getActivityPath, LINK_PREFIX} from '@sillage/domain/links/paths';
+import {getActivityLink} from '@sillage/domain/links/paths';
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '@/hooks/useConfirmation';
@@ -32,7 +32,7 @@ export function useCalendarEntry(): (activity: Activity, details: ActivityDetail
       endDate: activity.endAt,
       timeZone: activity.timeZone,
       location: meetLabel.includes(areaLabel) ? meetLabel : `${meetLabel}, ${areaLabel}`,
-      notes: compact([activity.notes, LINK_PREFIX + getActivityPath(activity.id)]).join('\n\n'),
+      notes: compact([activity.notes, getActivityLink(activity.id)]).join('\n\n'),
     });
     if (result === 'denied') {
       await offerSettings();

@@ -3,7 +3,7 @@ import {useActivityAction} from '@/components/screens/activity/hooks/useActivity
 import type {Action} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 
-/** The three ways out of an activity. Each asks first. */
+/** Withdraws from, leaves or cancels an activity, after a confirmation. */
 export function useExitAction(kind: 'withdraw' | 'leave' | 'cancel', activityId: string): Action {
   const {t} = useTranslation();
   const {activityService, participationService} = useDependencies();
@@ -20,6 +20,7 @@ export function useExitAction(kind: 'withdraw' | 'leave' | 'cancel', activityId:
       message: t(`activity.${kind}.message`),
       confirmLabel: t(`activity.${kind}.confirm`),
       cancelLabel: t(`activity.${kind}.keep`),
+      isDestructive: true,
     }),
     successMessage: t(`activity.${kind}.done`),
   });

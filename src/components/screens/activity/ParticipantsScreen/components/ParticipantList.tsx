@@ -19,7 +19,7 @@ interface ParticipantListProps {
 
 export function ParticipantList({activity, isViewerOrganiser}: ParticipantListProps): ReactElement {
   const {t} = useTranslation();
-  const query = useParticipations(activity.id, 'accepted', true);
+  const query = useParticipations(activity.id, 'accepted');
   const [menuMember, setMenuMember] = useState<Participation | null>(null);
   const participants = query.data ?? [];
 

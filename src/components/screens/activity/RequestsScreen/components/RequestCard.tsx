@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
-import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {LevelIndicator} from '@/components/blocks/LevelIndicator/LevelIndicator';
 import {Text} from '@/components/blocks/Text/Text';
 import {useActivityAction} from '@/components/screens/activity/hooks/useActivityAction';
+import {AnswerButtons} from '@/components/screens/common/AnswerButtons/AnswerButtons';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
 
@@ -40,6 +40,7 @@ export const RequestCard = memo(function RequestCard({
       title: t('requests.refuse.title', {alias}),
       message: t('requests.refuse.message'),
       confirmLabel: t('requests.refuse.confirm'),
+      isDestructive: true,
     }),
     successMessage,
   });
@@ -83,27 +84,12 @@ export const RequestCard = memo(function RequestCard({
           <Text>{note}</Text>
         </View>
       )}
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="medium"
-          label={t('common.refuse')}
-          aria-label={t('requests.refuseLabel', {alias})}
-          isBusy={refusal.isPending}
-          isDisabled={acceptance.isPending}
-          onPress={refusal.run}
-          className="flex-1"
-        />
-        <Button
-          size="medium"
-          label={t('common.accept')}
-          aria-label={t('requests.acceptLabel', {alias})}
-          isBusy={acceptance.isPending}
-          isDisabled={!canAccept || refusal.isPending}
-          onPress={acceptance.run}
-          className="flex-1"
-        />
-      </View>
+      <AnswerButtons
+        alias={alias}
+        acceptance={acceptance}
+        refusal={refusal}
+        canAccept={canAccept}
+      />
     </Card>
   );
 });

@@ -27,8 +27,8 @@ type ListItem =
 export function RequestList({activity}: {activity: Activity}): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
-  const requestsQuery = usePendingRequests(activity.id, true);
-  const participantsQuery = useParticipations(activity.id, 'accepted', true);
+  const requestsQuery = usePendingRequests(activity.id);
+  const participantsQuery = useParticipations(activity.id, 'accepted');
   const [menuMember, setMenuMember] = useState<Participation | null>(null);
 
   const requests = requestsQuery.data ?? [];

@@ -1,4 +1,5 @@
 import type {Activity} from '@sillage/domain/activities/activity';
+import type {Participation} from '@sillage/domain/participations/participation';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
@@ -6,11 +7,11 @@ import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {useActivitySharing} from '@/components/screens/activity/hooks/useActivitySharing';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
-import type {ParticipationsQuery} from '@/hooks/useParticipations';
+import type {PagedLiveQuery} from '@/hooks/usePagedLiveQuery';
 
 interface RequestsStatusProps {
   activity: Activity;
-  query: ParticipationsQuery;
+  query: PagedLiveQuery<Participation>;
   canAccept: boolean;
 }
 

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import type {SectionProps} from '../SectionProps';
-import {FormTextField} from './FormTextField';
 
 export function NotesSection({form, ref}: SectionProps): ReactElement {
   const {t} = useTranslation();
@@ -13,7 +13,7 @@ export function NotesSection({form, ref}: SectionProps): ReactElement {
   return (
     <View ref={ref}>
       <FormTextField
-        form={form}
+        control={form.control}
         name="notes"
         label={t('activityForm.notes.label')}
         placeholder={t('activityForm.notes.placeholder')}

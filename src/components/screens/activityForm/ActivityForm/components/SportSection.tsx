@@ -8,10 +8,10 @@ import {Chip} from '@/components/blocks/Chip/Chip';
 import {ChipRow} from '@/components/blocks/ChipRow/ChipRow';
 import {SegmentedControl} from '@/components/blocks/SegmentedControl/SegmentedControl';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {getBlurHandler} from '@/components/screens/common/FormTextField/getBlurHandler';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useProfile} from '@/hooks/useProfile';
 import {getSportAppearance} from '@/theme/sportAppearance';
-import {getBlurHandler} from '../getBlurHandler';
 import type {SectionProps} from '../SectionProps';
 
 export function SportSection({form: {control}, ref}: SectionProps): ReactElement {

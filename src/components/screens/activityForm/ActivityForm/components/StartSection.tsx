@@ -3,8 +3,8 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import type {SectionProps} from '../SectionProps';
-import {FormTextField} from './FormTextField';
 import {MeetingPointRow} from './MeetingPointRow';
 import {StartRow} from './StartRow';
 
@@ -20,7 +20,7 @@ export function StartSection({form, ref}: SectionProps): ReactElement {
       </RowGroup>
       {hasMeetingPoint && (
         <FormTextField
-          form={form}
+          control={form.control}
           name="meetLabel"
           label={t('activityForm.meetingPoint.name')}
           hint={t('activityForm.meetingPoint.nameHint')}

@@ -4,8 +4,8 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SegmentedControl} from '@/components/blocks/SegmentedControl/SegmentedControl';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import type {SectionProps} from '../SectionProps';
-import {FormTextField} from './FormTextField';
 
 export function TitleSection({form, ref}: SectionProps): ReactElement {
   const {t} = useTranslation();
@@ -23,7 +23,7 @@ export function TitleSection({form, ref}: SectionProps): ReactElement {
         onChange={type.onChange}
       />
       <FormTextField
-        form={form}
+        control={form.control}
         name="title"
         label={t('activityForm.title.label')}
         placeholder={t(`activityForm.title.placeholders.${type.value}`)}
@@ -32,14 +32,14 @@ export function TitleSection({form, ref}: SectionProps): ReactElement {
       {type.value === 'race' && (
         <>
           <FormTextField
-            form={form}
+            control={form.control}
             name="raceName"
             label={t('activityForm.race.name')}
             autoCapitalize="words"
             enterKeyHint="done"
           />
           <FormTextField
-            form={form}
+            control={form.control}
             name="raceInfo"
             label={t('activityForm.race.link')}
             hint={t('activityForm.race.linkHint')}

@@ -25,16 +25,14 @@ export function CreateActivityForm({
   const navigation = useNavigation();
   const promptForPush = usePushPrompt();
   const form = useActivityForm(buildValues, null);
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
 
   async function handlePublished(activityId: string): Promise<void> {
-    markSaved();
     await onPublished?.(activityId);
-    // The member may have closed the form while it was publishing.
-    if (navigation.isFocused()) {
+    leaveSavedForm(() => {
       navigation.dispatch(StackActions.replace('ActivityDetail', {activityId}));
       promptForPush();
-    }
+    });
   }
 
   const {publish, isRetry, isLimitReached, openPremium} = usePublication(form, handlePublished);

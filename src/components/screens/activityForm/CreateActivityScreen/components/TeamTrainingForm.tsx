@@ -1,5 +1,5 @@
-import {getActivityPath, LINK_PREFIX} from '@sillage/domain/links/paths';
 import {isChatWritable} from '@sillage/domain/activities/schedule';
+import {getActivityLink} from '@sillage/domain/links/paths';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '@/hooks/useConfirmation';
@@ -27,7 +27,7 @@ export function TeamTrainingForm({source}: {source: ActivitySource}): ReactEleme
       cancelLabel: t('activityForm.teamTraining.post.cancel'),
     });
     if (isConfirmed) {
-      sendMessage.run(LINK_PREFIX + getActivityPath(activityId));
+      sendMessage.run(getActivityLink(activityId));
     }
   }
 

@@ -6,9 +6,10 @@ import {invalidateActivityLists} from '@/cache/activityCache';
 import {type Action, useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {usePremiumGate} from '@/hooks/usePremiumGate';
+import {useShowFormError} from '@/hooks/useShowFormError';
 import {useToast} from '@/hooks/useToast';
 import {getErrorReason} from '@/utils/errors/readError';
-import {useShowFailure} from '../../ActivityForm/hooks/useShowFailure';
+import {ERROR_FIELD_NAMES} from '../../ActivityForm/sections';
 import type {ActivityFormApi} from '../../values/ActivityFormValues';
 import {publishActivity} from '../publishActivity';
 
@@ -28,7 +29,7 @@ export function usePublication(
   const {activityService} = useDependencies();
   const queryClient = useQueryClient();
   const toast = useToast();
-  const showFailure = useShowFailure(form);
+  const showFormError = useShowFormError(form.setError, ERROR_FIELD_NAMES);
   const [isRetry, setIsRetry] = useState(false);
 
   const publish = useAction({
@@ -49,7 +50,7 @@ export function usePublication(
         setIsRetry(false);
       }
       if (reason !== 'free_limit_reached') {
-        showFailure(error);
+        showFormError(error);
       }
     },
   });

@@ -8,9 +8,10 @@ import {invalidateActivityLists} from '@/cache/activityCache';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {useShowFormError} from '@/hooks/useShowFormError';
 import {ActivityForm} from '../../ActivityForm/ActivityForm';
 import {useActivityForm} from '../../ActivityForm/hooks/useActivityForm';
-import {useShowFailure} from '../../ActivityForm/hooks/useShowFailure';
+import {ERROR_FIELD_NAMES} from '../../ActivityForm/sections';
 import {buildEditValues} from '../../values/defaultValues';
 import {ChangeNotice} from './ChangeNotice';
 
@@ -28,21 +29,17 @@ export function EditActivityForm({activity, details}: EditActivityFormProps): Re
     (context) => buildEditValues({activity, details}, context),
     activity,
   );
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const showFailure = useShowFailure(form);
+  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const showFormError = useShowFormError(form.setError, ERROR_FIELD_NAMES);
 
   const save = useAction({
     perform: (input: ActivityInput) => activityService.updateActivity(input),
     successMessage: t('activityForm.edit.success'),
     onSuccess() {
       invalidateActivityLists(queryClient);
-      markSaved();
-      // The member may have closed the form while it was saving.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      leaveSavedForm(() => navigation.goBack());
     },
-    onError: showFailure,
+    onError: showFormError,
   });
 
   return (

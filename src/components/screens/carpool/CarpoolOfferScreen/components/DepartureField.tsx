@@ -1,10 +1,9 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {AddressResult} from '@sillage/domain/addresses/address';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SelectField} from '@/components/blocks/SelectField/SelectField';
-import {AddressSheet} from '@/components/screens/addresses/AddressSheet/AddressSheet';
+import {AddressField} from '@/components/screens/addresses/AddressField/AddressField';
 import {useFormatter} from '@/hooks/useFormatter';
 import type {OfferValues} from '../hooks/useOfferForm';
 
@@ -17,7 +16,6 @@ export function DepartureField({form, activity}: DepartureFieldProps): ReactElem
   const {t} = useTranslation();
   const {formatFieldError} = useFormatter();
   const {field, fieldState} = useController({control: form.control, name: 'fromLabel'});
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleSelect({label, lat, lon}: AddressResult): void {
     form.setValue('fromLat', lat, {shouldDirty: true});
@@ -26,23 +24,14 @@ export function DepartureField({form, activity}: DepartureFieldProps): ReactElem
   }
 
   return (
-    <>
-      <SelectField
-        icon="map-marker-outline"
-        label={t('carpool.form.from')}
-        placeholder={t('carpool.form.fromPlaceholder')}
-        hint={t('carpool.form.fromHint')}
-        error={formatFieldError(fieldState.error)}
-        value={field.value}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <AddressSheet
-        isOpen={isSheetOpen}
-        title={t('carpool.form.from')}
-        referencePoint={{lat: activity.areaLat, lon: activity.areaLon}}
-        onSelect={handleSelect}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
+    <AddressField
+      label={t('carpool.form.from')}
+      placeholder={t('carpool.form.fromPlaceholder')}
+      hint={t('carpool.form.fromHint')}
+      error={formatFieldError(fieldState.error)}
+      value={field.value}
+      referencePoint={{lat: activity.areaLat, lon: activity.areaLon}}
+      onSelect={handleSelect}
+    />
   );
 }

@@ -13,12 +13,11 @@ import type {z} from 'zod';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
-import {useToast} from '@/hooks/useToast';
-import {getErrorReason, getFieldErrors} from '@/utils/errors/readError';
+import {useShowFormError} from '@/hooks/useShowFormError';
 
 const DEFAULT_SEAT_COUNT = 3;
 const DEFAULT_TRAVEL_MINUTES = 30;
-const VISIBLE_FIELDS = ['fromLabel', 'departAt', 'seats'] as const;
+const ERROR_FIELD_NAMES = ['fromLabel', 'departAt', 'seats'] as const;
 
 export type OfferValues = z.infer<typeof carpoolOfferInputSchema>;
 
@@ -53,7 +52,7 @@ export function useOfferForm(activity: Activity, offer: CarpoolOffer | null): Of
   const {t} = useTranslation();
   const {carpoolService, clock} = useDependencies();
   const navigation = useNavigation();
-  const toast = useToast();
+
   const [defaultValues] = useState(() => getDefaultValues(activity, offer));
 
   const schema = carpoolOfferInputSchema.superRefine(({departAt, seats}, context) => {
@@ -68,26 +67,15 @@ export function useOfferForm(activity: Activity, offer: CarpoolOffer | null): Of
     }
   });
   const form = useForm({resolver: zodResolver(schema), defaultValues, mode: 'onChange'});
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const showFormError = useShowFormError(form.setError, ERROR_FIELD_NAMES);
 
   const saving = useAction({
     perform: (values: OfferValues) =>
       offer ? carpoolService.updateOffer(values) : carpoolService.createOffer(values),
     successMessage: t(offer ? 'carpool.form.saved' : 'carpool.form.published'),
-    onSuccess() {
-      allowLeaving();
-      navigation.goBack();
-    },
-    onError(error) {
-      const fieldErrors = getFieldErrors(error);
-      const invalidFields = VISIBLE_FIELDS.filter((field) => field in fieldErrors);
-      for (const field of invalidFields) {
-        form.setError(field, {message: fieldErrors[field]});
-      }
-      if (invalidFields.length === 0) {
-        toast.showError(t(`errors.${getErrorReason(error)}`));
-      }
-    },
+    onSuccess: () => leaveSavedForm(() => navigation.goBack()),
+    onError: showFormError,
   });
 
   return {form, submit: () => void form.handleSubmit(saving.run)(), isSaving: saving.isPending};

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomBar} from '@/components/blocks/BottomBar/BottomBar';
 import {Button} from '@/components/blocks/Button/Button';
+import type {ConfirmationOptions} from '@/components/providers/ConfirmationProvider/ConfirmationContext';
 import {useAction} from '@/hooks/useAction';
-import {useConfirmation} from '@/hooks/useConfirmation';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import type {MemberCarpool} from '../hooks/useCarpool';
@@ -22,38 +22,36 @@ export function CarpoolActionBar({
   const {t} = useTranslation();
   const {carpoolService} = useDependencies();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+
   const checkOnline = useOnlineGuard();
-  const offerCancellation = useAction({
-    perform: (offerId: string) => carpoolService.cancelOffer({activityId, offerId}),
+
+  function buildConfirmation(
+    kind: 'cancelOffer' | 'cancelSeat',
+    {driverAlias}: CarpoolOffer,
+  ): ConfirmationOptions {
+    return {
+      title: t(`carpool.${kind}.title`),
+      message: t(`carpool.${kind}.message`, {alias: driverAlias}),
+      confirmLabel: t(`carpool.${kind}.confirm`),
+      cancelLabel: t(`carpool.${kind}.keep`),
+      isDestructive: true,
+    };
+  }
+
+  const offerCancellation = useAction<CarpoolOffer>({
+    getConfirmation: (offer) => buildConfirmation('cancelOffer', offer),
+    perform: ({id}) => carpoolService.cancelOffer({activityId, offerId: id}),
     successMessage: t('carpool.cancelOffer.done'),
   });
-  const seatCancellation = useAction({
-    perform: (offerId: string) => carpoolService.cancelSeat({activityId, offerId}),
+  const seatCancellation = useAction<CarpoolOffer>({
+    getConfirmation: (offer) => buildConfirmation('cancelSeat', offer),
+    perform: ({id}) => carpoolService.cancelSeat({activityId, offerId: id}),
     successMessage: t('carpool.cancelSeat.done'),
   });
 
   function openOfferForm(): void {
     if (checkOnline()) {
       navigation.navigate('CarpoolOffer', {activityId, offerId: driverOffer?.id});
-    }
-  }
-
-  async function confirmCancellation(
-    kind: 'cancelOffer' | 'cancelSeat',
-    offer: CarpoolOffer,
-  ): Promise<void> {
-    const isConfirmed =
-      checkOnline() &&
-      (await requestConfirmation({
-        title: t(`carpool.${kind}.title`),
-        message: t(`carpool.${kind}.message`, {alias: offer.driverAlias}),
-        confirmLabel: t(`carpool.${kind}.confirm`),
-        cancelLabel: t(`carpool.${kind}.keep`),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      (kind === 'cancelOffer' ? offerCancellation : seatCancellation).run(offer.id);
     }
   }
 
@@ -64,7 +62,7 @@ export function CarpoolActionBar({
           variant="danger"
           label={t('carpool.cancelOffer.action')}
           isBusy={offerCancellation.isPending}
-          onPress={() => void confirmCancellation('cancelOffer', driverOffer)}
+          onPress={() => offerCancellation.run(driverOffer)}
           className="flex-1"
         />
         <Button
@@ -83,7 +81,7 @@ export function CarpoolActionBar({
           variant="secondary"
           label={t('carpool.cancelSeat.action')}
           isBusy={seatCancellation.isPending}
-          onPress={() => void confirmCancellation('cancelSeat', riderOffer)}
+          onPress={() => seatCancellation.run(riderOffer)}
         />
       ) : (
         <Button icon="steering" label={t('carpool.offerRide')} onPress={openOfferForm} />

@@ -1,12 +1,10 @@
 import type {CarpoolOffer, CarpoolSeat} from '@sillage/domain/carpool/carpool';
 import {compact, uniqBy} from 'es-toolkit';
-import {useState} from 'react';
 import {useDependencies} from '@/hooks/useDependencies';
 import {type LiveQuery, useLiveQuery} from '@/hooks/useLiveQuery';
+import {usePagedLiveQuery} from '@/hooks/usePagedLiveQuery';
 import {useUserId} from '@/hooks/useUserId';
 import {useOffer} from '../../hooks/useOffer';
-
-const OFFER_PAGE_SIZE = 20;
 
 export interface MemberCarpool {
   /** The member's own ride first, whichever page it belongs to. */
@@ -24,11 +22,9 @@ interface CarpoolQuery extends LiveQuery<MemberCarpool> {
 export function useCarpool(activityId: string): CarpoolQuery {
   const {carpoolService} = useDependencies();
   const userId = useUserId();
-  const [offerLimit, setOfferLimit] = useState(OFFER_PAGE_SIZE);
-
-  const offersQuery = useLiveQuery<CarpoolOffer[]>({
-    queryKey: ['carpoolOffers', activityId],
-    subscribe: (observer) => carpoolService.watchOffers(activityId, offerLimit, observer),
+  const offersQuery = usePagedLiveQuery<CarpoolOffer>({
+    getQueryKey: (maxCount) => ['carpoolOffers', activityId, maxCount],
+    subscribe: (maxCount, observer) => carpoolService.watchOffers(activityId, maxCount, observer),
   });
   const driverOfferQuery = useLiveQuery<CarpoolOffer | null>({
     queryKey: ['carpoolDriverOffer', activityId],
@@ -51,14 +47,6 @@ export function useCarpool(activityId: string): CarpoolQuery {
   const queries = [offersQuery, driverOfferQuery, ownSeatsQuery];
   const isLoaded = offers !== undefined && driverOffer !== undefined && ownSeats !== undefined;
 
-  function loadMore(): void {
-    if (offers?.length === offerLimit) {
-      setOfferLimit(offerLimit + OFFER_PAGE_SIZE);
-      // Restarts the listener under the same key, so that the loaded offers stay on screen.
-      offersQuery.refetch();
-    }
-  }
-
   return {
     data: isLoaded
       ? {
@@ -71,6 +59,6 @@ export function useCarpool(activityId: string): CarpoolQuery {
     dataUpdatedAt: offersQuery.dataUpdatedAt,
     error: queries.find(({error}) => error)?.error ?? null,
     refetch: () => queries.forEach((query) => query.refetch()),
-    loadMore,
+    loadMore: offersQuery.loadMore,
   };
 }

@@ -1,10 +1,8 @@
 import type {Thread} from '@sillage/domain/chat/message';
-import type {ReportTarget} from '@sillage/domain/safety/report';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, type SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
-import {ReportSheet} from '@/components/screens/safety/ReportSheet/ReportSheet';
-import {useBlockUser} from '@/hooks/useBlockUser';
+import type {SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
+import {SafetyMenu} from '@/components/screens/safety/SafetyMenu/SafetyMenu';
 import type {ThreadMessage} from '../buildMessageRows';
 
 interface MessageMenuProps {
@@ -24,49 +22,31 @@ export function MessageMenu({
   onDiscard,
 }: MessageMenuProps): ReactElement {
   const {t} = useTranslation();
-  const blockUser = useBlockUser();
-  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+  const failedMessage = message?.status === 'failed' ? message : null;
+  const receivedMessage = failedMessage ? null : message;
+  const userId = receivedMessage?.senderId;
+  const alias = receivedMessage?.senderAlias;
 
-  function listActions({id, status, senderId, senderAlias}: ThreadMessage): SheetAction[] {
-    if (status === 'failed') {
-      return [
-        {label: t('common.retry'), icon: 'refresh', onPress: () => onRetry(id)},
-        {
-          label: t('chat.failed.discard'),
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () => onDiscard(id),
-        },
-      ];
-    }
-    const reportAction: SheetAction = {
-      label: t('safety.report.titles.message'),
-      icon: 'flag-outline',
-      onPress: () => setReportTarget({type: 'message', messageId: id, ...thread}),
-    };
-    if (senderId === null || senderAlias === null) {
-      return [reportAction];
-    }
+  function listFailureActions({id}: ThreadMessage): SheetAction[] {
     return [
-      reportAction,
+      {label: t('common.retry'), icon: 'refresh', onPress: () => onRetry(id)},
       {
-        label: t('chat.menu.block', {alias: senderAlias}),
-        icon: 'account-cancel-outline',
+        label: t('chat.failed.discard'),
+        icon: 'trash-can-outline',
         isDestructive: true,
-        onPress: () => void blockUser({userId: senderId, alias: senderAlias}),
+        onPress: () => onDiscard(id),
       },
     ];
   }
 
   return (
-    <>
-      <ActionSheet
-        isOpen={message !== null}
-        onClose={onClose}
-        title={t(message?.status === 'failed' ? 'chat.failed.title' : 'chat.menu.title')}
-        actions={message ? listActions(message) : []}
-      />
-      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
-    </>
+    <SafetyMenu
+      isOpen={message !== null}
+      onClose={onClose}
+      title={t(failedMessage ? 'chat.failed.title' : 'chat.menu.title')}
+      actions={failedMessage ? listFailureActions(failedMessage) : []}
+      reportTarget={receivedMessage && {type: 'message', messageId: receivedMessage.id, ...thread}}
+      blockTarget={userId && alias ? {userId, alias} : null}
+    />
   );
 }

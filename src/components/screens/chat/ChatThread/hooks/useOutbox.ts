@@ -3,12 +3,10 @@ import {useMutation} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import {useProfile} from '@/hooks/useProfile';
-import {useToast} from '@/hooks/useToast';
-import {getErrorReason} from '@/utils/errors/readError';
+import {useShowError} from '@/hooks/useShowError';
 import type {ThreadMessage} from '../buildMessageRows';
 import {
   outboxAtom,
@@ -32,10 +30,9 @@ export function useOutbox(
   storedMessages: Message[],
   onSent: (message: Message) => void,
 ): Outbox {
-  const {t} = useTranslation();
   const {chatService, clock} = useDependencies();
   const profile = useProfile();
-  const toast = useToast();
+  const showError = useShowError();
   const checkOnline = useOnlineGuard();
   const outbox = useAtomValue(outboxAtom).filter(({threadId}) => threadId === thread.threadId);
   const sendingIds = useAtomValue(sendingIdsAtom);
@@ -61,7 +58,7 @@ export function useOutbox(
       onSent(toMessage(message));
       removeFromOutbox(message.id);
     },
-    onError: (error) => toast.showError(t(`errors.${getErrorReason(error)}`)),
+    onError: showError,
     onSettled: (_result, _error, {id}) => stopSending(id),
   });
 

@@ -25,11 +25,7 @@ export const recentAreasAtom = createStoredAtom(
   z.array(namedPointSchema),
   [],
 );
-export const deviceCentreAtom = createStoredAtom(
-  'member.discover.deviceCentre',
-  pointSchema.nullable(),
-  null,
-);
+
 export const isLocationOfferAnsweredAtom = createStoredAtom(
   'member.discover.isLocationOfferAnswered',
   z.boolean(),

@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {NO_FILTERS} from '@sillage/domain/discover/filters';
 import {findCoveringRadius} from '@sillage/domain/discover/searchArea';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '@/hooks/useFormatter';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import type {DiscoverState} from './useDiscover';
 
 /** Widening at least doubles the radius, and skips the steps that would add little. */
@@ -25,15 +24,8 @@ interface EmptyContent {
 export function useEmptyContent(discover: DiscoverState): EmptyContent {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const navigation = useNavigation();
-  const checkOnline = useOnlineGuard();
+  const openActivityForm = useOpenActivityForm();
   const {area} = discover;
-
-  function handlePropose(): void {
-    if (checkOnline()) {
-      navigation.navigate('CreateActivity');
-    }
-  }
 
   function getWideningAction(): EmptyAction | undefined {
     if (area.kind === 'france') {
@@ -64,7 +56,7 @@ export function useEmptyContent(discover: DiscoverState): EmptyContent {
     : {
         title: t('discover.empty.title'),
         message: t('discover.empty.message'),
-        action: {label: t('discover.empty.propose'), onPress: handlePropose},
+        action: {label: t('discover.empty.propose'), onPress: () => openActivityForm()},
         secondaryAction,
       };
 }

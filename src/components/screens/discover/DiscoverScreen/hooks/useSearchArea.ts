@@ -3,10 +3,10 @@ import type {RadiusKm} from '@sillage/domain/geo/areaKeys';
 import type {Point} from '@sillage/domain/geo/point';
 import {REGIONS} from '@sillage/domain/geo/regions';
 import {useAtom} from 'jotai';
+import {useCommune} from '@/hooks/useCommune';
+import {type DeviceState, useDeviceLocation} from '@/hooks/useDeviceLocation';
 import {useProfile} from '@/hooks/useProfile';
 import {type NamedPoint, type Origin, originAtom, radiusAtom, scopeAtom} from './discoverAtoms';
-import {useCommune} from './useCommune';
-import {type DeviceState, useDeviceLocation} from './useDeviceLocation';
 
 interface Centre {
   source: 'device' | 'home' | 'search';

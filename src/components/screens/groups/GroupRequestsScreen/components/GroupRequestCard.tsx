@@ -5,14 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getGroupMembersKey} from '@/cache/queryKeys';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
-import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {Text} from '@/components/blocks/Text/Text';
+import {AnswerButtons} from '@/components/screens/common/AnswerButtons/AnswerButtons';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
 import {MemberMenu} from '../../components/MemberMenu';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface GroupRequestCardProps {
   request: GroupMember;
@@ -34,13 +33,13 @@ export const GroupRequestCard = memo(function GroupRequestCard({
     successMessage: t('groups.requests.accepted', {alias}),
     onSuccess: () => void queryClient.invalidateQueries({queryKey: getGroupMembersKey(groupId)}),
   });
-  const refusal = useConfirmedAction({
-    confirmation: {
+  const refusal = useAction({
+    getConfirmation: () => ({
       title: t('groups.refusal.title', {alias}),
       message: t('groups.refusal.message', {alias}),
       confirmLabel: t('common.refuse'),
       isDestructive: true,
-    },
+    }),
     perform: () => groupService.refuseMember({groupId, userId}),
     successMessage: t('groups.refusal.done'),
   });
@@ -57,27 +56,12 @@ export const GroupRequestCard = memo(function GroupRequestCard({
         </View>
         <MemberMenu member={request} />
       </View>
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="medium"
-          label={t('common.refuse')}
-          aria-label={t('groups.requests.refuse', {alias})}
-          isBusy={refusal.isPending}
-          isDisabled={acceptance.isPending}
-          onPress={refusal.run}
-          className="flex-1"
-        />
-        <Button
-          size="medium"
-          label={t('common.accept')}
-          aria-label={t('groups.requests.accept', {alias})}
-          isBusy={acceptance.isPending}
-          isDisabled={isGroupFull || refusal.isPending}
-          onPress={acceptance.run}
-          className="flex-1"
-        />
-      </View>
+      <AnswerButtons
+        alias={alias}
+        acceptance={acceptance}
+        refusal={refusal}
+        canAccept={!isGroupFull}
+      />
     </Card>
   );
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {Group, GroupMember} from '@sillage/domain/groups/group';
 import {isGroupFull} from '@sillage/domain/groups/membershipRules';
 import type {ReactElement} from 'react';
@@ -7,9 +6,8 @@ import {BottomBar} from '@/components/blocks/BottomBar/BottomBar';
 import {Button} from '@/components/blocks/Button/Button';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import {usePushPrompt} from '@/hooks/usePushPrompt';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface GroupActionBarProps {
   group: Group;
@@ -18,9 +16,8 @@ interface GroupActionBarProps {
 
 export function GroupActionBar({group, membership}: GroupActionBarProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {groupService} = useDependencies();
-  const checkOnline = useOnlineGuard();
+  const openActivityForm = useOpenActivityForm();
   const promptForPush = usePushPrompt();
 
   const request = useAction({
@@ -28,22 +25,16 @@ export function GroupActionBar({group, membership}: GroupActionBarProps): ReactE
     successMessage: t('groups.request.done'),
     onSuccess: () => promptForPush(),
   });
-  const withdrawal = useConfirmedAction({
-    confirmation: {
+  const withdrawal = useAction({
+    getConfirmation: () => ({
       title: t('groups.withdrawal.title'),
       message: t('groups.withdrawal.message'),
       confirmLabel: t('groups.withdrawal.confirm'),
       isDestructive: true,
-    },
+    }),
     perform: () => groupService.withdrawRequest(group.id),
     successMessage: t('groups.withdrawal.done'),
   });
-
-  function handlePostOuting(): void {
-    if (checkOnline()) {
-      navigation.navigate('CreateActivity', {groupId: group.id});
-    }
-  }
 
   return (
     <BottomBar>
@@ -64,7 +55,11 @@ export function GroupActionBar({group, membership}: GroupActionBarProps): ReactE
         />
       )}
       {membership?.status === 'active' && (
-        <Button icon="plus" label={t('groups.page.postOuting')} onPress={handlePostOuting} />
+        <Button
+          icon="plus"
+          label={t('groups.page.postOuting')}
+          onPress={() => openActivityForm({groupId: group.id})}
+        />
       )}
     </BottomBar>
   );

@@ -9,10 +9,10 @@ import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {SegmentedControl} from '@/components/blocks/SegmentedControl/SegmentedControl';
 import {Text} from '@/components/blocks/Text/Text';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
+import {useHasUnreadMessages} from '@/hooks/useHasUnreadMessages';
 import type {LiveQuery} from '@/hooks/useLiveQuery';
 import {getCoverPalette} from '@/theme/identityColors';
 import {useGroupRequests} from '../../hooks/useGroupRequests';
-import {useHasUnreadChat} from '../../hooks/useHasUnreadChat';
 import {GROUP_SEGMENTS, type GroupSegment} from '../groupSegment';
 import {GroupDescription} from './GroupDescription';
 
@@ -38,7 +38,8 @@ export function GroupHeader({
   const insets = useSafeAreaInsets();
   const membership = membershipQuery.data;
   const requests = useGroupRequests(group.id, membership?.role === 'admin');
-  const hasUnreadChat = useHasUnreadChat(group) && membership?.status === 'active';
+  const hasUnreadChat =
+    useHasUnreadMessages(group.id, group.lastMessageAt) && membership?.status === 'active';
   const facts = [
     t(`groups.kinds.${group.kind}`),
     group.areaLabel,

@@ -1,21 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Group} from '@sillage/domain/groups/group';
-import {getGroupPath, LINK_PREFIX} from '@sillage/domain/links/paths';
-import type {ReportTarget} from '@sillage/domain/safety/report';
+import {getGroupLink} from '@sillage/domain/links/paths';
 import {useQueryClient} from '@tanstack/react-query';
 import {compact} from 'es-toolkit';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
 import {invalidateActivityLists} from '@/cache/activityCache';
-import {ActionSheet, type SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
+import type {SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
-import {ReportSheet} from '@/components/screens/safety/ReportSheet/ReportSheet';
+import {ShareButton} from '@/components/screens/common/ShareButton/ShareButton';
+import {SafetyMenu} from '@/components/screens/safety/SafetyMenu/SafetyMenu';
+import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
+import {useShareText} from '@/hooks/useShareText';
 import {useToast} from '@/hooks/useToast';
 import {useUserId} from '@/hooks/useUserId';
 import {invalidateGroupLists} from '../../groupCache';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface GroupMenuProps {
   group: Group;
@@ -33,20 +33,20 @@ export function GroupMenu({
   const {id: groupId, name} = group;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {groupService, shareSheet} = useDependencies();
+  const {groupService} = useDependencies();
   const queryClient = useQueryClient();
   const toast = useToast();
+  const shareText = useShareText();
   const isAdmin = useUserId() === group.adminId;
   const [isOpen, setIsOpen] = useState(false);
-  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
-  const departure = useConfirmedAction({
-    confirmation: {
+  const departure = useAction({
+    getConfirmation: () => ({
       title: t('groups.departure.title', {name}),
       message: t('groups.departure.message'),
       confirmLabel: t('groups.departure.confirm'),
       isDestructive: true,
-    },
+    }),
     perform: () => groupService.leaveGroup(groupId),
     successMessage: t('groups.departure.done'),
     onSuccess() {
@@ -54,12 +54,6 @@ export function GroupMenu({
       invalidateActivityLists(queryClient);
     },
   });
-
-  function handleShare(): void {
-    shareSheet
-      .shareText(t('groups.share.text', {name, link: LINK_PREFIX + getGroupPath(groupId)}))
-      .catch(() => toast.showError(t('groups.share.failed')));
-  }
 
   function handleAdminDeparture(): void {
     toast.showInfo(t('errors.admin_cannot_leave'));
@@ -76,11 +70,6 @@ export function GroupMenu({
       label: t('groups.requests.title'),
       icon: 'account-clock-outline',
       onPress: () => navigation.navigate('GroupRequests', {groupId}),
-    },
-    !isAdmin && {
-      label: t('safety.report.titles.group'),
-      icon: 'flag-outline',
-      onPress: () => setReportTarget({type: 'group', groupId}),
     },
     isMember &&
       group.memberCount > 1 && {
@@ -99,11 +88,8 @@ export function GroupMenu({
 
   return (
     <>
-      <IconButton
-        variant="floating"
-        icon={Platform.OS === 'android' ? 'share-variant-outline' : 'export-variant'}
-        label={t('common.share')}
-        onPress={handleShare}
+      <ShareButton
+        onPress={() => shareText(t('groups.share.text', {name, link: getGroupLink(groupId)}))}
       />
       <IconButton
         variant="floating"
@@ -112,13 +98,13 @@ export function GroupMenu({
         isBusy={departure.isPending}
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
+      <SafetyMenu
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={name}
         actions={actions}
+        reportTarget={isAdmin ? null : {type: 'group', groupId}}
       />
-      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>
   );
 }

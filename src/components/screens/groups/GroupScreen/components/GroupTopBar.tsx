@@ -1,11 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
-import {StatusBar} from 'expo-status-bar';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '@/components/blocks/Text/Text';
+import {FocusedStatusBar} from '@/components/screens/common/FocusedStatusBar/FocusedStatusBar';
 import {BackButton} from '@/routes/BackButton';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 export const TOP_BAR_HEIGHT = 60;
 
@@ -18,7 +17,6 @@ interface GroupTopBarProps {
 
 export function GroupTopBar({title, isCoverHidden, children}: GroupTopBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCoverHidden ? 1 : 0, {duration: 150}),
   }));
@@ -26,7 +24,7 @@ export function GroupTopBar({title, isCoverHidden, children}: GroupTopBarProps):
   return (
     <View className="absolute inset-x-0 top-0 z-10" style={{paddingTop: insets.top}}>
       {/* A cover's sky is light in both colour schemes. */}
-      {isFocused && !isCoverHidden && <StatusBar style="dark" />}
+      {!isCoverHidden && <FocusedStatusBar style="dark" />}
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
         <View className="flex-1 border-b border-border bg-canvas" />
       </Animated.View>

@@ -3,18 +3,17 @@ import {useQueryClient} from '@tanstack/react-query';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {twMerge} from 'tailwind-merge';
 import {getGroupMembersKey} from '@/cache/queryKeys';
 import type {SheetAction} from '@/components/blocks/ActionSheet/ActionSheet';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
-import {Divider} from '@/components/blocks/Divider/Divider';
 import {Row} from '@/components/blocks/Row/Row';
+import {RowGroupItem} from '@/components/blocks/RowGroupItem/RowGroupItem';
+import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useUserId} from '@/hooks/useUserId';
 import {MemberMenu} from '../../components/MemberMenu';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface MemberRowProps {
   member: GroupMember;
@@ -36,22 +35,22 @@ export const MemberRow = memo(function MemberRow({
   const queryClient = useQueryClient();
   const ownUserId = useUserId();
 
-  const transfer = useConfirmedAction({
-    confirmation: {
+  const transfer = useAction({
+    getConfirmation: () => ({
       title: t('groups.transfer.title', {alias}),
       message: t('groups.transfer.message', {alias}),
       confirmLabel: t('groups.transfer.confirm'),
-    },
+    }),
     perform: () => groupService.transferAdmin({groupId, userId}),
     successMessage: t('groups.transfer.done', {alias}),
   });
-  const removal = useConfirmedAction({
-    confirmation: {
+  const removal = useAction({
+    getConfirmation: () => ({
       title: t('groups.removal.title', {alias}),
       message: t('groups.removal.message', {alias}),
       confirmLabel: t('groups.removal.confirm'),
       isDestructive: true,
-    },
+    }),
     perform: () => groupService.removeMember({groupId, userId}),
     successMessage: t('groups.removal.done', {alias}),
     onSuccess: () => void queryClient.invalidateQueries({queryKey: getGroupMembersKey(groupId)}),
@@ -68,14 +67,7 @@ export const MemberRow = memo(function MemberRow({
   ];
 
   return (
-    <View
-      className={twMerge(
-        'mx-4 bg-card px-4',
-        isFirst && 'rounded-t-[18px]',
-        isLast && 'rounded-b-[18px]',
-      )}
-    >
-      {!isFirst && <Divider />}
+    <RowGroupItem isFirst={isFirst} isLast={isLast} className="mx-4">
       <Row
         leading={<Avatar name={alias} />}
         title={userId === ownUserId ? t('groups.members.self', {alias}) : alias}
@@ -96,6 +88,6 @@ export const MemberRow = memo(function MemberRow({
         }
         className="py-2.5"
       />
-    </View>
+    </RowGroupItem>
   );
 });

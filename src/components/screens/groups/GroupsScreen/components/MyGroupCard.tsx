@@ -7,9 +7,9 @@ import {Card} from '@/components/blocks/Card/Card';
 import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {Text} from '@/components/blocks/Text/Text';
 import {useGroup} from '@/hooks/useGroup';
+import {useHasUnreadMessages} from '@/hooks/useHasUnreadMessages';
 import {getCoverPalette} from '@/theme/identityColors';
 import {useGroupRequests} from '../../hooks/useGroupRequests';
-import {useHasUnreadChat} from '../../hooks/useHasUnreadChat';
 
 interface MyGroupCardProps {
   group: Group;
@@ -27,7 +27,7 @@ export const MyGroupCard = memo(function MyGroupCard({
   const isAdmin = membership.role === 'admin';
   const isPending = membership.status === 'pending';
   const requests = useGroupRequests(group.id, isAdmin);
-  const hasUnreadChat = useHasUnreadChat(group) && !isPending;
+  const hasUnreadChat = useHasUnreadMessages(group.id, group.lastMessageAt) && !isPending;
 
   return (
     <Card onPress={() => onOpen(group)} className="mx-4 mb-3 flex-row items-center gap-3 p-3">

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
-import {formatNearTitle} from '@/components/screens/discover/DiscoverScreen/utils/formatNearTitle';
 import {useProfile} from '@/hooks/useProfile';
+import {formatNearTitle} from '@/utils/format/formatNearTitle';
 import type {GroupOrigin} from '../hooks/useGroupOrigin';
 
 export function NearbyTitle({origin}: {origin: GroupOrigin}): ReactElement {

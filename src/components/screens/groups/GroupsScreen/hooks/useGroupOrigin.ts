@@ -1,6 +1,6 @@
 import type {Point} from '@sillage/domain/geo/point';
 import {useMemo} from 'react';
-import {useDeviceLocation} from '@/components/screens/discover/DiscoverScreen/hooks/useDeviceLocation';
+import {useDeviceLocation} from '@/hooks/useDeviceLocation';
 import {useProfile} from '@/hooks/useProfile';
 
 export interface GroupOrigin {

@@ -1,6 +1,5 @@
 import type {ActivityDetails} from '@sillage/domain/activities/activity';
 import {hasStarted, isChatWritable, isMinimumNoticeDue} from '@sillage/domain/activities/schedule';
-import {hasUnreadMessages} from '@sillage/domain/chat/message';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,16 +7,16 @@ import {View} from 'react-native';
 import {getActivityDetailsKey} from '@/cache/queryKeys';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {useDependencies} from '@/hooks/useDependencies';
+import {useHasUnreadMessages} from '@/hooks/useHasUnreadMessages';
 import {useLiveQuery} from '@/hooks/useLiveQuery';
 import {usePendingRequests} from '@/hooks/usePendingRequests';
-import {useThreadState} from '@/hooks/useThreadState';
 import type {MyActivity} from '@/services/MyActivitiesService/MyActivitiesService';
 
 // Each live badge is a component, so that only the cards that can show it start its listeners.
 
 function RequestsBadge({activityId}: {activityId: string}): ReactElement | null {
   const {t} = useTranslation();
-  const {data, hasMore} = usePendingRequests(activityId, true);
+  const {data, hasMore} = usePendingRequests(activityId);
   if (!data?.length) {
     return null;
   }
@@ -30,19 +29,15 @@ function RequestsBadge({activityId}: {activityId: string}): ReactElement | null 
 function UnreadBadge({activityId}: {activityId: string}): ReactElement | null {
   const {t} = useTranslation();
   const {activityService} = useDependencies();
-  const threadState = useThreadState(activityId);
   const {data: details} = useLiveQuery<ActivityDetails | null>({
     queryKey: getActivityDetailsKey(activityId),
     subscribe: (observer) => activityService.watchDetails(activityId, observer),
   });
-  if (
-    !details ||
-    !threadState ||
-    !hasUnreadMessages(details.lastMessageAt, threadState.lastReadAt)
-  ) {
-    return null;
-  }
-  return <Badge icon="chat" label={t('myActivities.newMessages')} className="mt-1" />;
+  const hasUnread = useHasUnreadMessages(activityId, details?.lastMessageAt ?? null);
+
+  return hasUnread ? (
+    <Badge icon="chat" label={t('myActivities.newMessages')} className="mt-1" />
+  ) : null;
 }
 
 export function MyActivityBadges({

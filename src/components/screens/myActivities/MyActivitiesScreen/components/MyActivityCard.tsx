@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {getCurrentStatus} from '@sillage/domain/activities/schedule';
 import {compact} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
@@ -10,10 +9,11 @@ import {Icon} from '@/components/blocks/Icon/Icon';
 import {Text} from '@/components/blocks/Text/Text';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {useFormatter} from '@/hooks/useFormatter';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import {useOpenActivity} from '@/hooks/useOpenActivity';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import type {MyActivity} from '@/services/MyActivitiesService/MyActivitiesService';
 import {getSportAppearance} from '@/theme/sportAppearance';
+import {formatAttendance} from '@/utils/format/formatAttendance';
 import {DateBlock} from './DateBlock';
 import {MyActivityBadges} from './MyActivityBadges';
 
@@ -24,18 +24,16 @@ export const MyActivityCard = memo(function MyActivityCard({
 }: MyActivity & {now: Date}): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const navigation = useNavigation();
   const openActivity = useOpenActivity();
-  const checkOnline = useOnlineGuard();
+  const openActivityForm = useOpenActivityForm();
 
   const {icon, color} = getSportAppearance(activity.sport);
   const status = getCurrentStatus(activity, now);
-  const {acceptedCount: count, maxParticipants: max} = activity;
+
   const attendance = {
-    open:
-      max === null ? t('myActivities.going', {count}) : t('myActivities.goingOfMax', {count, max}),
+    open: formatAttendance(t, activity),
     full: t('common.capacity.full'),
-    past: t('myActivities.went', {count}),
+    past: t('myActivities.went', {count: activity.acceptedCount}),
     cancelled: null,
   }[status];
   const summary = compact([
@@ -45,12 +43,6 @@ export const MyActivityCard = memo(function MyActivityCard({
   ]).join(' · ');
   const canProposeAgain =
     participation.role === 'organiser' && (status === 'past' || status === 'cancelled');
-
-  function handleProposeAgain(): void {
-    if (checkOnline()) {
-      navigation.navigate('CreateActivity', {templateActivityId: activity.id});
-    }
-  }
 
   return (
     <Card className="mb-3 p-0">
@@ -80,7 +72,7 @@ export const MyActivityCard = memo(function MyActivityCard({
           variant="secondary"
           icon="repeat"
           label={t('myActivities.proposeAgain')}
-          onPress={handleProposeAgain}
+          onPress={() => openActivityForm({templateActivityId: activity.id})}
           className="-mt-4 mb-2 ml-[68px] self-start"
         />
       )}

@@ -2,19 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import type {MyActivitiesSection} from '@/services/MyActivitiesService/MyActivitiesService';
 
 export function SectionEmptyState({section}: {section: MyActivitiesSection}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const checkOnline = useOnlineGuard();
+  const openActivityForm = useOpenActivityForm();
 
   const action =
     section === 'organised'
       ? {
           label: t('shell.tabs.create'),
-          onPress: () => checkOnline() && navigation.navigate('CreateActivity'),
+          onPress: () => openActivityForm(),
         }
       : {
           label: t('myActivities.findActivity'),

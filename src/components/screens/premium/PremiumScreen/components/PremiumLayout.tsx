@@ -1,5 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
-import {StatusBar} from 'expo-status-bar';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
@@ -9,6 +7,7 @@ import {Landscape} from '@/components/blocks/Landscape/Landscape';
 import {Palette} from '@/components/blocks/Palette/Palette';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {Text} from '@/components/blocks/Text/Text';
+import {FocusedStatusBar} from '@/components/screens/common/FocusedStatusBar/FocusedStatusBar';
 import {BackButton} from '@/routes/BackButton';
 import {LANDSCAPE_PALETTES} from '@/theme/landscapePalettes';
 import {Benefits} from './Benefits';
@@ -30,13 +29,12 @@ export function PremiumLayout({
 }: PremiumLayoutProps): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isCompact = useWindowDimensions().height < COMPACT_MAX_HEIGHT;
 
   // The footer scrolls too, so that the price is always read before Subscribe.
   return (
     <Palette scheme="dark">
-      {isFocused && <StatusBar style="light" />}
+      <FocusedStatusBar style="light" />
       <Screen>
         <ScrollView bounces={false} contentContainerClassName="grow">
           {/* The added inset keeps the sun below the status bar's icons. */}

@@ -8,11 +8,12 @@ import {ChipRow} from '@/components/blocks/ChipRow/ChipRow';
 import {Field} from '@/components/blocks/Field/Field';
 import {useFormatter} from '@/hooks/useFormatter';
 import {getSportAppearance} from '@/theme/sportAppearance';
+import {findByLabel} from '@/utils/findByLabel';
 import type {ProfileFieldProps} from '../profileFormValues';
 import {OtherSportSheet} from './OtherSportSheet';
 
 export function SportsField({control}: ProfileFieldProps): ReactElement {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const {formatFieldError, formatSport} = useFormatter();
   const {field, fieldState} = useController({control, name: 'sports'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -20,9 +21,7 @@ export function SportsField({control}: ProfileFieldProps): ReactElement {
 
   /** Typing the name of a listed sport, in any case or without accents, selects that sport. */
   function handleAdd(name: string): void {
-    const collator = new Intl.Collator(i18n.language, {sensitivity: 'base'});
-    const listedSport = sports.find((sport) => collator.compare(formatSport(sport), name) === 0);
-    field.onChange(union(field.value, [listedSport ?? name]));
+    field.onChange(union(field.value, [findByLabel(name, sports, formatSport)]));
   }
 
   return (

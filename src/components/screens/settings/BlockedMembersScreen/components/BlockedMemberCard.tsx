@@ -6,7 +6,6 @@ import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {Row} from '@/components/blocks/Row/Row';
 import {useAction} from '@/hooks/useAction';
-import {useConfirmation} from '@/hooks/useConfirmation';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useUserId} from '@/hooks/useUserId';
@@ -16,23 +15,17 @@ export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): Re
   const {t} = useTranslation();
   const {safetyService} = useDependencies();
   const {formatDatePattern} = useFormatter();
-  const requestConfirmation = useConfirmation();
+
   const userId = useUserId();
   const unblocking = useAction({
-    perform: (id: string) => safetyService.unblockUser(userId, id),
-    successMessage: t('settings.blocked.done', {alias}),
-  });
-
-  async function handleUnblock(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    getConfirmation: () => ({
       title: t('settings.blocked.confirmTitle', {alias}),
       message: t('settings.blocked.confirmMessage'),
       confirmLabel: t('settings.blocked.unblock'),
-    });
-    if (isConfirmed) {
-      unblocking.run(blockedUserId);
-    }
-  }
+    }),
+    perform: () => safetyService.unblockUser(userId, blockedUserId),
+    successMessage: t('settings.blocked.done', {alias}),
+  });
 
   return (
     <Card className="mb-3 py-0.5">
@@ -46,7 +39,7 @@ export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): Re
             size="small"
             label={t('settings.blocked.unblock')}
             aria-label={t('settings.blocked.unblockMember', {alias})}
-            onPress={() => void handleUnblock()}
+            onPress={unblocking.run}
           />
         }
       />

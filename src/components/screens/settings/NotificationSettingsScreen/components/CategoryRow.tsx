@@ -6,8 +6,7 @@ import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useProfile} from '@/hooks/useProfile';
-import {useToast} from '@/hooks/useToast';
-import {getErrorReason} from '@/utils/errors/readError';
+import {useShowError} from '@/hooks/useShowError';
 
 const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   requests: 'account-plus-outline',
@@ -21,7 +20,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
 export function CategoryRow({category}: {category: NotificationCategory}): ReactElement {
   const {t} = useTranslation();
   const {profileService} = useDependencies();
-  const toast = useToast();
+  const showError = useShowError();
   const profile = useProfile();
   const storedValue = !profile.mutedCategories.includes(category);
   // The profile holds only confirmed writes, and the switch must move at once.
@@ -37,7 +36,7 @@ export function CategoryRow({category}: {category: NotificationCategory}): React
     },
     onError(error) {
       setOptimisticValue(null);
-      toast.showError(t(`errors.${getErrorReason(error)}`));
+      showError(error);
     },
   });
 

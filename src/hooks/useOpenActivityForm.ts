@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import type {StackParams} from '@/routes/routeParams';
+import {useOnlineGuard} from './useOnlineGuard';
 
-/** Opens the prefilled activity form, which cannot publish offline. */
-export function useOpenForm(): (params: StackParams['CreateActivity']) => void {
+/** Opens the form for a new activity. Offline, it shows a toast instead. */
+export function useOpenActivityForm(): (params?: StackParams['CreateActivity']) => void {
   const navigation = useNavigation();
   const checkOnline = useOnlineGuard();
 

@@ -1,6 +1,6 @@
 import type {Point} from '@sillage/domain/geo/point';
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useDependencies} from '@/hooks/useDependencies';
+import {useDependencies} from './useDependencies';
 
 /** The data is the commune's name, or null outside France. */
 export function useCommune(point: Point | null): UseQueryResult<string | null> {

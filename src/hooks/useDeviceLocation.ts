@@ -1,5 +1,5 @@
 import {hasMoved} from '@sillage/domain/discover/searchArea';
-import type {Point} from '@sillage/domain/geo/point';
+import {type Point, pointSchema} from '@sillage/domain/geo/point';
 import {findTerritory} from '@sillage/domain/geo/territories';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {attemptAsync} from 'es-toolkit';
@@ -7,14 +7,16 @@ import {useAtom} from 'jotai';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DeviceLocation} from '@/adapters/location/DeviceLocation';
-import {useDependencies} from '@/hooks/useDependencies';
-import {useLocationRequest} from '@/hooks/useLocationRequest';
-import {useToast} from '@/hooks/useToast';
+import {createStoredAtom} from '@/state/storedValues';
 import type {PermissionStatus} from '@/types/PermissionStatus';
-import {deviceCentreAtom} from './discoverAtoms';
 import {useCommune} from './useCommune';
+import {useDependencies} from './useDependencies';
+import {useLocationRequest} from './useLocationRequest';
+import {useToast} from './useToast';
 
 const FIX_KEY = ['deviceFix'];
+
+const deviceCentreAtom = createStoredAtom('member.deviceCentre', pointSchema.nullable(), null);
 
 interface Fix {
   permission: PermissionStatus;
