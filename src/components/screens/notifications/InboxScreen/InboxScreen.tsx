@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
@@ -43,20 +44,22 @@ export function InboxScreen(): ReactElement {
   return (
     <Screen>
       <OfflineBanner updatedAt={inbox.dataUpdatedAt} className="mx-4 my-2" />
-      <FlashList
-        {...pullToRefresh}
-        data={inbox.data}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => <InboxRow entry={item} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        onEndReached={() => void inbox.fetchNextPage({cancelRefetch: false})}
-        ListFooterComponent={<PageFooter query={inbox} />}
-        contentContainerStyle={{
-          paddingHorizontal: 16,
-          paddingTop: 8,
-          paddingBottom: insets.bottom + 8,
-        }}
-      />
+      <ListTransition>
+        <FlashList
+          {...pullToRefresh}
+          data={inbox.data}
+          keyExtractor={({id}) => id}
+          renderItem={({item}) => <InboxRow entry={item} />}
+          maintainVisibleContentPosition={{disabled: true}}
+          onEndReached={() => void inbox.fetchNextPage({cancelRefetch: false})}
+          ListFooterComponent={<PageFooter query={inbox} />}
+          contentContainerStyle={{
+            paddingHorizontal: 16,
+            paddingTop: 8,
+            paddingBottom: insets.bottom + 8,
+          }}
+        />
+      </ListTransition>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {partition, sortBy, uniqBy} from 'es-toolkit';
 import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
@@ -69,24 +70,26 @@ export function MyActivityList({section}: {section: MyActivitiesSection}): React
   return (
     <>
       {offlineBanner}
-      <FlashList
-        {...pullToRefresh}
-        ref={listRef}
-        data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.activity.id)}
-        getItemType={(item) => typeof item}
-        renderItem={({item}) =>
-          typeof item === 'string' ? (
-            <SectionTitle title={t(`myActivities.periods.${item}`)} className="py-2" />
-          ) : (
-            <MyActivityCard {...item} now={now} />
-          )
-        }
-        maintainVisibleContentPosition={{disabled: true}}
-        onEndReached={() => void lastQuery.fetchNextPage({cancelRefetch: false})}
-        ListFooterComponent={<PageFooter query={lastQuery} />}
-        contentContainerStyle={{paddingHorizontal: 16, paddingVertical: 4}}
-      />
+      <ListTransition>
+        <FlashList
+          {...pullToRefresh}
+          ref={listRef}
+          data={items}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.activity.id)}
+          getItemType={(item) => typeof item}
+          renderItem={({item}) =>
+            typeof item === 'string' ? (
+              <SectionTitle title={t(`myActivities.periods.${item}`)} className="py-2" />
+            ) : (
+              <MyActivityCard {...item} now={now} />
+            )
+          }
+          maintainVisibleContentPosition={{disabled: true}}
+          onEndReached={() => void lastQuery.fetchNextPage({cancelRefetch: false})}
+          ListFooterComponent={<PageFooter query={lastQuery} />}
+          contentContainerStyle={{paddingHorizontal: 16, paddingVertical: 4}}
+        />
+      </ListTransition>
     </>
   );
 }

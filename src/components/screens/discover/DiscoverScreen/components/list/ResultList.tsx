@@ -1,9 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {getDayStart} from '@sillage/domain/discover/dateFilter';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
 import {useColors} from '@/hooks/useColors';
 import {useFormatter} from '@/hooks/useFormatter';
@@ -34,6 +36,8 @@ export function ResultList({
   const colors = useColors();
   const formatter = useFormatter();
   const pullToRefresh = usePullToRefresh(list.refreshList);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(listRef);
   const {query, activities} = list;
   const {timeZone, referencePoint} = discover;
   const items = useMemo(() => groupByDay(activities, timeZone), [activities, timeZone]);
@@ -80,26 +84,29 @@ export function ResultList({
   );
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({key}) => key}
-      getItemType={({type}) => type}
-      renderItem={renderItem}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<ListPlaceholder discover={discover} query={query} />}
-      ListFooterComponent={items.length > 0 ? <ListFooter list={list} /> : null}
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          {...pullToRefresh}
-          tintColor={colors.muted}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.card}
-        />
-      }
-    />
+    <ListTransition>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({key}) => key}
+        getItemType={({type}) => type}
+        renderItem={renderItem}
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<ListPlaceholder discover={discover} query={query} />}
+        ListFooterComponent={items.length > 0 ? <ListFooter list={list} /> : null}
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={1}
+        refreshControl={
+          <RefreshControl
+            {...pullToRefresh}
+            tintColor={colors.muted}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+      />
+    </ListTransition>
   );
 }
