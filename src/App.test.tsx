@@ -1,4 +1,5 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {writeDocument} from '@tests/support/app/emulatorData';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
 
@@ -12,6 +13,24 @@ test('opens the screen of the push that launched the app', async () => {
   renderApp(await createMember(), {path: 'my-activities'});
 
   expect(await screen.findByRole('tab', {name: 'My activities', selected: true})).toBeOnTheScreen();
+});
+
+test('closes an open sheet when a tapped push opens another screen', async () => {
+  const device = renderApp(await createMember());
+  await userEvent.press(await screen.findByRole('button', {name: /^Filters/}));
+
+  await act(async () => device.push.tapPush('inbox'));
+
+  await waitFor(() => expect(screen.queryByLabelText('Filters')).toBeNull());
+});
+
+test('shows an error, without crashing, for a document that fails its schema', async () => {
+  const member = await createMember();
+  await writeDocument(`groups/${member.uid}`, {kind: 'unknownKind'});
+
+  renderApp(member, {path: `groups/${member.uid}`});
+
+  expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
 
 test('refuses to open Create while offline, with a toast', async () => {
