@@ -61,6 +61,15 @@ test('marks the thread read when a message arrives', async () => {
   );
 });
 
+test('suppresses the pushes of the open thread', async () => {
+  const {member, activityId} = await createChatScenario();
+
+  const device = openChat(member, activityId);
+
+  await screen.findByText('No messages yet');
+  expect([...device.push.suppressedPaths]).toEqual([`activities/${activityId}/chat`]);
+});
+
 test('refuses a message of non-breaking spaces inline', async () => {
   const {member, activityId} = await createChatScenario();
   openChat(member, activityId);

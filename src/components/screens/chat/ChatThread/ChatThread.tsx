@@ -19,6 +19,7 @@ import {MessageMenu} from './components/MessageMenu';
 import {useMarkThreadRead} from './hooks/useMarkThreadRead';
 import {useMessageHistory} from './hooks/useMessageHistory';
 import {useOutbox} from './hooks/useOutbox';
+import {usePushSuppression} from './hooks/usePushSuppression';
 
 interface ChatThreadProps {
   /** Give the component a `key` if the thread can change while it is mounted. */
@@ -41,6 +42,7 @@ export function ChatThread({thread, isReadOnly = false, header}: ChatThreadProps
 
   const lastReceivedMessage = storedMessages.findLast(({senderId}) => senderId !== userId);
   useMarkThreadRead(thread.threadId, lastReceivedMessage?.sentAt ?? null);
+  usePushSuppression(thread);
 
   const messages = [...storedMessages, ...outbox.unsentMessages];
   const rows = buildMessageRows(messages, userId, blockedUserIds);
