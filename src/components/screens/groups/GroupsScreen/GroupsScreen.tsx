@@ -1,12 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import type {Group} from '@sillage/domain/groups/group';
 import {parseGroupSearch} from '@sillage/domain/groups/groupSearch';
 import {useQueryClient} from '@tanstack/react-query';
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getGroupKey} from '@/cache/queryKeys';
 import {Button} from '@/components/blocks/Button/Button';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
@@ -36,6 +37,9 @@ export function GroupsScreen(): ReactElement {
   const myGroupsQuery = useMyGroups();
   const results = useGroupResults(search, origin.point);
   const pullToRefresh = usePullToRefresh(results.refetch);
+  const listRef = useRef<FlashListRef<GroupRow>>(null);
+  useScrollToTop(listRef);
+
   const isSearching = search !== null;
   const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], isSearching);
 
@@ -86,26 +90,28 @@ export function GroupsScreen(): ReactElement {
       <GroupSearchField onSearch={setSearchText} />
       <OfflineBanner updatedAt={myGroupsQuery.dataUpdatedAt} className="mx-4 mb-2" />
       {myGroupsQuery.data ? (
-        <FlashList
-          key={search?.queryKey}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={(row) => ('group' in row ? row.group.id : row.type)}
-          getItemType={(row) => row.type}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{paddingTop: isSearching ? 8 : 0, paddingBottom: 16}}
-          {...pullToRefresh}
-          onEndReached={results.canAutoLoad ? results.loadMore : undefined}
-          ListFooterComponent={
-            <ResultsFooter
-              results={results}
-              emptyCause={getEmptyCause(rows, isSearching)}
-              onCreate={handleCreate}
-            />
-          }
-        />
+        <ListTransition key={search?.queryKey}>
+          <FlashList
+            ref={listRef}
+            data={rows}
+            renderItem={renderRow}
+            keyExtractor={(row) => ('group' in row ? row.group.id : row.type)}
+            getItemType={(row) => row.type}
+            maintainVisibleContentPosition={{disabled: true}}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{paddingTop: isSearching ? 8 : 0, paddingBottom: 16}}
+            {...pullToRefresh}
+            onEndReached={results.canAutoLoad ? results.loadMore : undefined}
+            ListFooterComponent={
+              <ResultsFooter
+                results={results}
+                emptyCause={getEmptyCause(rows, isSearching)}
+                onCreate={handleCreate}
+              />
+            }
+          />
+        </ListTransition>
       ) : (
         <QueryPlaceholder query={myGroupsQuery} skeleton={<RowSkeleton className="p-4" />} />
       )}

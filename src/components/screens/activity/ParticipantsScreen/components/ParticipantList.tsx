@@ -5,6 +5,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '@/components/blocks/Banner/Banner';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {CapacityCard} from '@/components/screens/activity/components/CapacityCard';
 import {MemberMenu} from '@/components/screens/activity/components/MemberMenu';
 import {ParticipantRow} from '@/components/screens/activity/components/ParticipantRow';
@@ -25,28 +26,30 @@ export function ParticipantList({activity, isViewerOrganiser}: ParticipantListPr
 
   return (
     <>
-      <FlashList
-        data={participants}
-        keyExtractor={({userId}) => userId}
-        renderItem={({item, index}) => (
-          <ParticipantRow
-            participant={item}
-            isFirst={index === 0}
-            isLast={index === participants.length - 1}
-            onOpenMenu={setMenuMember}
-          />
-        )}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3 pt-2">
-            <OfflineBanner updatedAt={query.dataUpdatedAt} />
-            <CapacityCard activity={activity} />
-            <Banner icon="shield-lock-outline" message={t('requests.participants.privacy')} />
-          </View>
-        }
-        ListFooterComponent={<ParticipationsFooter query={query} />}
-        onEndReached={query.loadMore}
-        contentContainerStyle={{paddingHorizontal: 16}}
-      />
+      <ListTransition>
+        <FlashList
+          data={participants}
+          keyExtractor={({userId}) => userId}
+          renderItem={({item, index}) => (
+            <ParticipantRow
+              participant={item}
+              isFirst={index === 0}
+              isLast={index === participants.length - 1}
+              onOpenMenu={setMenuMember}
+            />
+          )}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3 pt-2">
+              <OfflineBanner updatedAt={query.dataUpdatedAt} />
+              <CapacityCard activity={activity} />
+              <Banner icon="shield-lock-outline" message={t('requests.participants.privacy')} />
+            </View>
+          }
+          ListFooterComponent={<ParticipationsFooter query={query} />}
+          onEndReached={query.loadMore}
+          contentContainerStyle={{paddingHorizontal: 16}}
+        />
+      </ListTransition>
       <MemberMenu
         member={menuMember}
         isViewerOrganiser={isViewerOrganiser}

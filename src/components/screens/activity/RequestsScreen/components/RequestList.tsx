@@ -7,6 +7,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '@/components/blocks/Banner/Banner';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
 import {CapacityCard} from '@/components/screens/activity/components/CapacityCard';
 import {MemberMenu} from '@/components/screens/activity/components/MemberMenu';
@@ -78,32 +79,38 @@ export function RequestList({activity}: {activity: Activity}): ReactElement {
 
   return (
     <>
-      <FlashList
-        data={items}
-        keyExtractor={({type, participation}) => `${type}:${participation?.userId ?? ''}`}
-        getItemType={({type}) => type}
-        renderItem={renderItem}
-        // Requests load above the separator, which would otherwise keep them out of view.
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3 pt-2">
-            <OfflineBanner updatedAt={requestsQuery.dataUpdatedAt} />
-            <CapacityCard activity={activity} />
-            {refusal && (
-              <Banner
-                message={refusal === 'activity_full' ? t('requests.full') : t(`errors.${refusal}`)}
-              />
-            )}
-            {canAcceptAll && <AcceptAllCard activityId={activity.id} />}
-            {requests.length > 0 && <SectionTitle title={t('requests.waiting')} className="pt-2" />}
-          </View>
-        }
-        ListFooterComponent={
-          requestsQuery.data ? <ParticipationsFooter query={participantsQuery} /> : null
-        }
-        onEndReached={participantsQuery.loadMore}
-        contentContainerStyle={{paddingHorizontal: 16}}
-      />
+      <ListTransition>
+        <FlashList
+          data={items}
+          keyExtractor={({type, participation}) => `${type}:${participation?.userId ?? ''}`}
+          getItemType={({type}) => type}
+          renderItem={renderItem}
+          // Requests load above the separator, which would otherwise keep them out of view.
+          maintainVisibleContentPosition={{disabled: true}}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3 pt-2">
+              <OfflineBanner updatedAt={requestsQuery.dataUpdatedAt} />
+              <CapacityCard activity={activity} />
+              {refusal && (
+                <Banner
+                  message={
+                    refusal === 'activity_full' ? t('requests.full') : t(`errors.${refusal}`)
+                  }
+                />
+              )}
+              {canAcceptAll && <AcceptAllCard activityId={activity.id} />}
+              {requests.length > 0 && (
+                <SectionTitle title={t('requests.waiting')} className="pt-2" />
+              )}
+            </View>
+          }
+          ListFooterComponent={
+            requestsQuery.data ? <ParticipationsFooter query={participantsQuery} /> : null
+          }
+          onEndReached={participantsQuery.loadMore}
+          contentContainerStyle={{paddingHorizontal: 16}}
+        />
+      </ListTransition>
       <MemberMenu member={menuMember} isViewerOrganiser onClose={() => setMenuMember(null)} />
     </>
   );

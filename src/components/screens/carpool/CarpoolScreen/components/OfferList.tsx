@@ -4,6 +4,7 @@ import {getCarpoolRefusal, getRideConflict} from '@sillage/domain/carpool/carpoo
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
@@ -39,30 +40,31 @@ export function OfferList({activity}: {activity: Activity}): ReactElement {
     }
     const hasRide = getRideConflict({offers, seats: ownSeats}, userId) !== null;
     return (
-      <FlashList
-        data={offers}
-        keyExtractor={({id}) => id}
-        renderItem={({item: offer}) => (
-          <OfferCard
-            // A recycled card must not inherit another offer's pending action.
-            key={offer.id}
-            offer={offer}
-            startAt={activity.startAt}
-            timeZone={activity.timeZone}
-            isOpen={isOpen}
-            isDriver={offer.driverId === userId}
-            hasRide={hasRide}
-            seatStatus={ownSeats.find(({offerId}) => offerId === offer.id)?.status}
-          />
-        )}
-        // The member's ride moves to the top, where it must be visible.
-        maintainVisibleContentPosition={{disabled: true}}
-        onEndReached={carpoolQuery.loadMore}
-        contentContainerStyle={CONTENT_STYLE}
-        ListHeaderComponent={
-          <RideBanner activity={activity} carpool={memberCarpool} refusal={refusal} />
-        }
-      />
+      <ListTransition key={offer.id}>
+        <FlashList
+          data={offers}
+          keyExtractor={({id}) => id}
+          renderItem={({item: offer}) => (
+            <OfferCard
+              // A recycled card must not inherit another offer's pending action.
+              offer={offer}
+              startAt={activity.startAt}
+              timeZone={activity.timeZone}
+              isOpen={isOpen}
+              isDriver={offer.driverId === userId}
+              hasRide={hasRide}
+              seatStatus={ownSeats.find(({offerId}) => offerId === offer.id)?.status}
+            />
+          )}
+          // The member's ride moves to the top, where it must be visible.
+          maintainVisibleContentPosition={{disabled: true}}
+          onEndReached={carpoolQuery.loadMore}
+          contentContainerStyle={CONTENT_STYLE}
+          ListHeaderComponent={
+            <RideBanner activity={activity} carpool={memberCarpool} refusal={refusal} />
+          }
+        />
+      </ListTransition>
     );
   }
 

@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/blocks/Banner/Banner';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {Text} from '@/components/blocks/Text/Text';
@@ -37,29 +38,31 @@ export function GroupRequestList({group}: {group: Group}): ReactElement {
       );
     }
     return (
-      <FlashList
-        data={requests.data}
-        keyExtractor={({userId}) => userId}
-        // The key stops a recycled card from inheriting another request's busy state.
-        renderItem={({item}) => (
-          <GroupRequestCard key={item.userId} request={item} isGroupFull={isFull} />
-        )}
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          <Banner
-            tone={isFull ? 'warning' : 'neutral'}
-            message={t(isFull ? 'errors.group_full' : 'groups.requests.hint')}
-            className="mx-4 mb-3 mt-2"
-          />
-        }
-        ListFooterComponent={
-          requests.hasMore ? (
-            <Text variant="caption" color="muted" className="px-8 pb-4 text-center">
-              {t('groups.requests.more')}
-            </Text>
-          ) : null
-        }
-      />
+      <ListTransition>
+        <FlashList
+          data={requests.data}
+          keyExtractor={({userId}) => userId}
+          // The key stops a recycled card from inheriting another request's busy state.
+          renderItem={({item}) => (
+            <GroupRequestCard key={item.userId} request={item} isGroupFull={isFull} />
+          )}
+          maintainVisibleContentPosition={{disabled: true}}
+          ListHeaderComponent={
+            <Banner
+              tone={isFull ? 'warning' : 'neutral'}
+              message={t(isFull ? 'errors.group_full' : 'groups.requests.hint')}
+              className="mx-4 mb-3 mt-2"
+            />
+          }
+          ListFooterComponent={
+            requests.hasMore ? (
+              <Text variant="caption" color="muted" className="px-8 pb-4 text-center">
+                {t('groups.requests.more')}
+              </Text>
+            ) : null
+          }
+        />
+      </ListTransition>
     );
   }
 
