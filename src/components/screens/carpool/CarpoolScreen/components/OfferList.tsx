@@ -40,13 +40,14 @@ export function OfferList({activity}: {activity: Activity}): ReactElement {
     }
     const hasRide = getRideConflict({offers, seats: ownSeats}, userId) !== null;
     return (
-      <ListTransition key={offer.id}>
+      <ListTransition>
         <FlashList
           data={offers}
           keyExtractor={({id}) => id}
           renderItem={({item: offer}) => (
             <OfferCard
               // A recycled card must not inherit another offer's pending action.
+              key={offer.id}
               offer={offer}
               startAt={activity.startAt}
               timeZone={activity.timeZone}
