@@ -81,7 +81,7 @@ export const activity = {
     note: 'Note (optional)',
     placeholder: 'Your usual pace, a question…',
     send: 'Send request',
-    done: 'Your request is on its way',
+    done: 'Your request is on its way.',
     accepted: 'You’re in! The meeting point and the chat are now open.',
   },
   withdraw: {
@@ -89,7 +89,7 @@ export const activity = {
     message: 'The organiser will no longer see it. You can ask again while there’s room.',
     confirm: 'Withdraw my request',
     keep: 'Keep it',
-    done: 'Request withdrawn',
+    done: 'Request withdrawn.',
   },
   leave: {
     title: 'Leave this activity?',
@@ -97,7 +97,7 @@ export const activity = {
       'You give up your place, the meeting point, the chat and any carpool seat or offer. To come back, you’ll have to ask again.',
     confirm: 'Leave the activity',
     keep: 'Stay',
-    done: 'You’ve left the activity',
+    done: 'You’ve left the activity.',
   },
   cancel: {
     title: 'Cancel this activity?',
@@ -105,7 +105,7 @@ export const activity = {
       'Everyone who is going or waiting is notified, and the carpools are cancelled. The chat stays open. This can’t be undone.',
     confirm: 'Yes, cancel it',
     keep: 'Keep the activity',
-    done: 'Activity cancelled',
+    done: 'Activity cancelled.',
   },
   share: {
     dateTime: '{{date}} at {{time}}',

@@ -10,13 +10,13 @@ export const requests = {
   },
   acceptLabel: 'Accept {{alias}}',
   refuseLabel: 'Refuse {{alias}}',
-  answered: 'Answer sent to {{alias}}',
+  answered: 'Answer sent to {{alias}}.',
   full: 'You’ve reached the maximum. Requests stay here in case a place opens up.',
   acceptAll: {
     action: 'Accept all',
     hint: 'Group members only, oldest request first, up to the maximum.',
-    done_one: '{{count}} member accepted',
-    done_other: '{{count}} members accepted',
+    done_one: '{{count}} member accepted.',
+    done_other: '{{count}} members accepted.',
     none: 'No waiting request is from a current group member.',
   },
   refuse: {
@@ -30,7 +30,7 @@ export const requests = {
     message:
       'They’re notified, and lose their place, the meeting point, the chat and any carpool seat or offer.',
     confirm: 'Remove',
-    done: 'Participant removed',
+    done: 'Participant removed.',
   },
   empty: {
     title: 'No request waiting',

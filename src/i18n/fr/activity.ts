@@ -58,7 +58,7 @@ export const activity: typeof english = {
     proposeTraining: 'Proposer un entraînement d’équipe',
   },
   training: {
-    title: 'Programme de la séance',
+    title: 'Plan de séance',
     warmUp: 'Échauffement',
     coolDown: 'Retour au calme',
     recovery: '{{seconds}} s de récup’',
@@ -66,8 +66,8 @@ export const activity: typeof english = {
   actions: {
     request: 'Demander à participer',
     withdraw: 'Retirer ma demande',
-    chat: 'Chat',
-    chatUnread: 'Chat, messages non lus',
+    chat: 'Discussion',
+    chatUnread: 'Discussion, messages non lus',
     carpool: 'Covoiturage',
     leave: 'Quitter',
     requests: 'Demandes',
@@ -83,31 +83,31 @@ export const activity: typeof english = {
     note: 'Message (facultatif)',
     placeholder: 'Ton allure habituelle, une question…',
     send: 'Envoyer la demande',
-    done: 'Ta demande est partie',
-    accepted: 'Tu en es ! Le point de rendez-vous et le chat sont ouverts.',
+    done: 'Ta demande est partie.',
+    accepted: 'Tu en es ! Le point de rendez-vous et la discussion t’attendent.',
   },
   withdraw: {
     title: 'Retirer ta demande ?',
     message: 'L’organisateur ne la verra plus. Tu pourras redemander tant qu’il reste de la place.',
     confirm: 'Oui, la retirer',
     keep: 'La garder',
-    done: 'Demande retirée',
+    done: 'Demande retirée.',
   },
   leave: {
     title: 'Quitter cette activité ?',
     message:
-      'Tu libères ta place et tu perds l’accès au point de rendez-vous, au chat et au covoiturage. Pour revenir, il faudra refaire une demande.',
+      'Tu libères ta place et tu perds l’accès au point de rendez-vous, à la discussion et au covoiturage. Pour revenir, il faudra refaire une demande.',
     confirm: 'Quitter l’activité',
     keep: 'Rester',
-    done: 'Tu as quitté l’activité',
+    done: 'Tu as quitté l’activité.',
   },
   cancel: {
     title: 'Annuler cette activité ?',
     message:
-      'Les personnes inscrites ou en attente seront prévenues, et les covoiturages annulés. Le chat reste ouvert. C’est définitif.',
+      'Les personnes inscrites ou en attente seront prévenues, et les covoiturages annulés. La discussion reste ouverte. C’est définitif.',
     confirm: 'Oui, l’annuler',
     keep: 'Garder l’activité',
-    done: 'Activité annulée',
+    done: 'Activité annulée.',
   },
   share: {
     dateTime: '{{date}} à {{time}}',

@@ -11,7 +11,8 @@ export const chat: typeof english = {
   sending: 'Envoi…',
   erased: 'Ce message a été supprimé.',
   loadEarlier: 'Messages précédents',
-  readOnly: 'Cette discussion a fermé une semaine après l’activité. Tu peux toujours la relire.',
+  readOnly:
+    'Cette discussion a été close une semaine après l’activité. Tu peux toujours la relire.',
   meetingPoint: {
     title: 'Point de rendez-vous',
     go: 'Y aller',

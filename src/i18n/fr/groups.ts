@@ -40,9 +40,9 @@ export const groups: typeof english = {
   page: {
     sections: 'Rubriques du groupe',
     segments: {outings: 'Sorties', chat: 'Discussion', members: 'Membres'},
-    requests_one: '{{count}} personne veut vous rejoindre',
-    requests_other: '{{count}} personnes veulent vous rejoindre',
-    manyRequests: '{{count}}+ personnes veulent vous rejoindre',
+    requests_one: '{{count}} personne demande à adhérer',
+    requests_other: '{{count}} personnes demandent à adhérer',
+    manyRequests: '{{count}}+ personnes demandent à adhérer',
     pending: 'Ta demande a été transmise à l’admin. On te prévient dès sa réponse.',
     readMore: 'Lire la suite',
     readLess: 'Réduire',

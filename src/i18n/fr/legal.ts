@@ -20,7 +20,7 @@ export const legal: typeof english = {
       body: [
         'Les autres membres ne voient jamais ton adresse de connexion ni ton secteur.',
         'Quand tu organises, les membres voient la fiche de l’activité et un cercle de 500 m. Seules les personnes que tu acceptes voient ton pseudo, ton niveau, tes coordonnées et le point de rendez-vous exact.',
-        'Quand tu demandes à participer, l’organisateur voit ton pseudo, ton niveau et ton mot. Une fois ta demande acceptée, tous les participants voient ton pseudo, ton niveau, tes coordonnées, tes messages et ton covoiturage.',
+        'Quand tu demandes à participer, l’organisateur voit ton pseudo, ton niveau et ton message. Une fois ta demande acceptée, tous les participants voient ton pseudo, ton niveau, tes coordonnées, tes messages et ton covoiturage.',
         'Dans un groupe, l’admin et les membres voient ton pseudo et tes messages. Toute personne connectée peut voir le nom, le secteur et la description d’un groupe.',
         'Un signalement transmet à l’équipe Sillage une copie du contenu signalé. Son auteur ne sait pas qui l’a signalé.',
       ].join('\n'),

@@ -11,11 +11,11 @@ export const myActivities: typeof english = {
   went_other: '{{count}} participants',
   requests_one: '{{count}} demande',
   requests_other: '{{count}} demandes',
-  manyRequests: '{{count}} demandes et plus',
+  manyRequests: '{{count}} demandes ou plus',
   newMessages: 'Nouveaux messages',
   inProgress: 'En cours',
   minimumNotReached: 'Minimum pas encore atteint',
-  proposeAgain: 'Proposer à nouveau',
+  proposeAgain: 'Reproposer',
   findActivity: 'Trouver une activité',
   empty: {
     organised: {
@@ -26,12 +26,12 @@ export const myActivities: typeof english = {
     joined: {
       title: 'Rien de prévu pour l’instant',
       message:
-        'Dès que ta demande est acceptée, la sortie et son point de rendez-vous s’affichent ici, même hors ligne.',
+        'Dès que ta demande est acceptée, l’activité et son point de rendez-vous s’affichent ici, même hors ligne.',
     },
     pending: {
       title: 'Aucune demande en attente',
       message:
-        'Quand tu demandes à rejoindre une sortie, tu la retrouves ici en attendant la réponse.',
+        'Quand tu demandes à participer à une activité, tu la retrouves ici en attendant la réponse.',
     },
   },
 };

@@ -12,13 +12,13 @@ export const requests: typeof english = {
   },
   acceptLabel: 'Accepter {{alias}}',
   refuseLabel: 'Refuser {{alias}}',
-  answered: 'Réponse envoyée à {{alias}}',
+  answered: 'Réponse envoyée à {{alias}}.',
   full: 'Le maximum est atteint. Les demandes restent ici au cas où une place se libère.',
   acceptAll: {
     action: 'Tout accepter',
     hint: 'Les membres du groupe seulement, par ordre d’arrivée, jusqu’au maximum.',
-    done_one: '{{count}} membre accepté',
-    done_other: '{{count}} membres acceptés',
+    done_one: '{{count}} membre accepté.',
+    done_other: '{{count}} membres acceptés.',
     none: 'Aucune demande en attente ne vient d’un membre actuel du groupe.',
   },
   refuse: {
@@ -30,9 +30,9 @@ export const requests: typeof english = {
     action: 'Retirer de l’activité',
     title: 'Retirer {{alias}} ?',
     message:
-      'Cette personne sera prévenue. Elle perdra sa place et l’accès au point de rendez-vous, au chat et au covoiturage.',
+      'Cette personne sera prévenue. Elle perdra sa place et l’accès au point de rendez-vous, à la discussion et au covoiturage.',
     confirm: 'Retirer',
-    done: 'Participation retirée',
+    done: 'Participation retirée.',
   },
   empty: {
     title: 'Aucune demande en attente',

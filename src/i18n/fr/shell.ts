@@ -3,7 +3,7 @@ import type {shell as english} from '@/i18n/en/shell';
 export const shell: typeof english = {
   tabs: {
     Discover: 'Découvrir',
-    MyActivities: 'Mes sorties',
+    MyActivities: 'Mes activités',
     create: 'Proposer une activité',
     Groups: 'Groupes',
     Profile: 'Profil',

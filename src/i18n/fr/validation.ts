@@ -26,7 +26,7 @@ export const validation: typeof english = {
   minimum_above_maximum: 'Le minimum ne peut pas dépasser le maximum.',
   maximum_below_accepted:
     'Le maximum ne peut pas être inférieur au nombre de personnes déjà inscrites.',
-  start_too_soon: 'Prévois un départ dans {{startMinLeadMinutes, number}} minutes au plus tôt.',
+  start_too_soon: 'Prévois un départ dans au moins {{startMinLeadMinutes, number}} minutes.',
   start_too_late: 'Prévois un départ dans les {{startMaxLeadDays, number}} prochains jours.',
   too_many_occurrences: 'Répète l’activité sur {{occurrenceMaxCount, number}} semaines au maximum.',
   training_value_out_of_range: 'Cette valeur est trop basse ou trop élevée pour une séance.',
