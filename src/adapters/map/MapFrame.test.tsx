@@ -95,3 +95,25 @@ test('moves the camera to a pressed cluster', async () => {
 
   expect(getRendererProps().stop).toMatchObject({center: [4.84, 45.76], zoom: 11.8});
 });
+
+test('centres a pressed pin inside selectionPadding without zooming', async () => {
+  const selectionPadding = {top: 100, right: 0, bottom: 200, left: 0};
+  const pins = [{id: 'lyon', point: LYON, sport: 'running'}];
+  const {getRendererProps} = renderFrame({pins, selectionPadding});
+
+  await act(async () =>
+    getRendererProps().onPress({
+      point: LYON,
+      features: [
+        {
+          type: 'Feature',
+          properties: {pinId: 'lyon'},
+          geometry: {type: 'Point', coordinates: [4.84, 45.76]},
+        },
+      ],
+      clusterSource: {getClusterExpansionZoom: async () => 11, getClusterLeaves: async () => []},
+    }),
+  );
+
+  expect(getRendererProps().stop).toEqual({center: [4.84, 45.76], padding: selectionPadding});
+});

@@ -7,6 +7,7 @@ import type {ColorScheme} from '@/theme/colors';
 import {FONT_FAMILIES} from '@/theme/fontFamilies';
 
 import {type CameraStop, createCameraStop, getPanBounds} from './cameraStop';
+import {toLngLat} from './geometry';
 import {MAP_PALETTES} from './mapPalette';
 import type {MapViewport, MapViewProps} from './MapView';
 import {createOverlayData, type OverlayData} from './overlayData';
@@ -38,9 +39,18 @@ export function MapFrame({Renderer, ...props}: MapFrameProps): ReactElement {
   const {camera, padding, colorScheme, isInteractive = true} = props;
   const [move, setMove] = useState(() => ({camera, stop: createCameraStop(camera, padding)}));
   const [pan, setPan] = useState<{from: CameraStop; to: CameraStop} | null>(null);
+  const [focus, setFocus] = useState<{from: CameraStop; to: CameraStop} | null>(null);
 
   if (!isEqual(camera, move.camera)) {
     setMove({camera, stop: createCameraStop(camera, padding)});
+  }
+
+  function focusPin(pinId: string | undefined): void {
+    const pin = props.pins?.find(({id}) => id === pinId);
+    if (pin && props.selectionPadding) {
+      const to = {center: toLngLat(pin.point), padding: props.selectionPadding};
+      setFocus({from: move.stop, to});
+    }
   }
 
   async function handlePress(press: MapPress): Promise<void> {
@@ -49,6 +59,7 @@ export function MapFrame({Renderer, ...props}: MapFrameProps): ReactElement {
       case 'zoom':
         return setMove({camera, stop: createCameraStop(result.viewport, padding)});
       case 'pins':
+        focusPin(result.pinIds[0]);
         return props.onPinsPress?.(result.pinIds);
       case 'bubble':
         return props.onBubblePress?.(result.bubbleId);
@@ -77,7 +88,7 @@ export function MapFrame({Renderer, ...props}: MapFrameProps): ReactElement {
         panBounds={panBounds}
         isInteractive={isInteractive}
         initialStop={pan?.from === move.stop ? pan.to : move.stop}
-        stop={move.stop}
+        stop={focus?.from === move.stop ? focus.to : move.stop}
         overlayData={createOverlayData(props)}
         onPress={handlePress}
         onPanEnd={handlePanEnd}

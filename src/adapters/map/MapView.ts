@@ -52,6 +52,8 @@ export interface MapViewProps {
    * them, and the attribution sits in their bottom left corner. A change alone moves no camera.
    */
   padding?: Partial<MapPadding>;
+  /** The edges covered once a pin is selected. When set, a pressed pin is centred inside them. */
+  selectionPadding?: MapPadding;
   /** Defaults to true. When false, touches pass through to the parent. */
   isInteractive?: boolean;
   /** Nearby pins are clustered, and a press on a cluster zooms in. */

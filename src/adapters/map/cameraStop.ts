@@ -5,9 +5,9 @@ import {toLngLat, toLngLatBounds} from './geometry';
 import {MAX_ZOOM, MIN_ZOOM} from './mapConstants';
 import type {MapCamera, MapPadding} from './MapView';
 
-/** A camera target in MapLibre's own terms. */
+/** A camera target in MapLibre's own terms. Without `zoom`, the map keeps its own. */
 export type CameraStop = {padding: MapPadding} & (
-  {center: [number, number]; zoom: number} | {bounds: [number, number, number, number]}
+  {center: [number, number]; zoom?: number} | {bounds: [number, number, number, number]}
 );
 
 export function createCameraStop(

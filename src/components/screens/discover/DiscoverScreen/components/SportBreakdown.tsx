@@ -46,7 +46,7 @@ export function SportBreakdown({
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-4 px-4"
+          contentContainerClassName="gap-2 px-4"
         >
           {segments.map(({sport, name, count, icon, color}) => (
             <Touchable
@@ -60,9 +60,11 @@ export function SportBreakdown({
               <Text variant="label" className="font-bold">
                 {formatter.formatNumber(count)}
               </Text>
-              <Text variant="caption" color="muted">
-                {name}
-              </Text>
+              {sport !== null && sport === selectedSport && (
+                <Text variant="caption" color="muted">
+                  {name}
+                </Text>
+              )}
             </Touchable>
           ))}
         </ScrollView>

@@ -27,6 +27,7 @@ import {PinCard} from './PinCard';
 // The camera frames an area before the overlays are measured, so it uses their usual heights.
 const TOP_CONTROLS_HEIGHT = 116;
 const FRANCE_CARD_HEIGHT = 150;
+const PIN_CARD_HEIGHT = 230;
 const SIDE_PADDING = 12;
 
 /** In a shorter window, a pin's card and the buttons above it would hide the whole map. */
@@ -115,18 +116,15 @@ export function DiscoverMap({
   const hasButtons = !isFrance && (selection.activity === null || height >= MIN_REGULAR_HEIGHT);
   const hasCard = isEmpty || selection.activity !== null;
   const coveredHeight = isFrance ? FRANCE_CARD_HEIGHT : hasCard ? cardHeight + SIDE_PADDING : 0;
+  const edges = {top: insets.top + TOP_CONTROLS_HEIGHT, left: SIDE_PADDING, right: SIDE_PADDING};
   return (
     <View className="flex-1 bg-canvas">
       <MapView
         accessibilityLabel={t('discover.map.label')}
         colorScheme={colorScheme}
         camera={camera}
-        padding={{
-          top: insets.top + TOP_CONTROLS_HEIGHT,
-          bottom: coveredHeight,
-          left: SIDE_PADDING,
-          right: SIDE_PADDING,
-        }}
+        padding={{...edges, bottom: coveredHeight}}
+        selectionPadding={{...edges, bottom: PIN_CARD_HEIGHT}}
         pins={pins}
         selectedPinId={selection.activity?.id}
         bubbles={bubbles}
