@@ -3,6 +3,7 @@ import {expect, type Page, test} from '@playwright/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_SETTLE_ATTEMPTS = 8;
+const MAP_TIMEOUT_MS = 60_000;
 
 /** A violation fails the test at its end, so the later states are still captured. */
 export async function expectAccessible(page: Page): Promise<void> {
@@ -27,6 +28,8 @@ async function saveSettledScreenshot(page: Page, path: string): Promise<void> {
 
 /** Writes `screenshots/<variant>/<name>.png`, then runs axe. Wait for the content first. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  const loadingMaps = page.locator('[data-map-idle="false"]').filter({visible: true});
+  await expect(loadingMaps).toHaveCount(0, {timeout: MAP_TIMEOUT_MS});
   await saveSettledScreenshot(page, `screenshots/${test.info().project.name}/${name}.png`);
   await expectAccessible(page);
 }
