@@ -7,7 +7,8 @@ const MAP_TIMEOUT_MS = 60_000;
 
 /** A violation fails the test at its end, so the later states are still captured. */
 export async function expectAccessible(page: Page): Promise<void> {
-  const {violations} = await new AxeBuilder({page}).withTags(WCAG_TAGS).analyze();
+  // The legacy mode runs in the page itself, where the default opens a second page for each scan.
+  const {violations} = await new AxeBuilder({page}).setLegacyMode().withTags(WCAG_TAGS).analyze();
   const descriptions = violations.flatMap(({id, nodes}) =>
     nodes.map(({html, failureSummary}) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
   );
