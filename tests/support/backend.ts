@@ -32,13 +32,27 @@ function createTestDependencies() {
 /** Fresh for each test of a file that calls `setUpBackend`. */
 export const dependencies = createTestDependencies();
 
-/** Gives each test an empty emulator project of its own, in which no trigger fires. */
+async function clearProject(projectId: string) {
+  const projectPath = `emulator/v1/projects/${projectId}`;
+  const urls = [
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`,
+  ];
+  for (const url of urls) {
+    const response = await fetch(url, {method: 'DELETE', headers: {connection: 'close'}});
+    if (!response.ok) {
+      throw new Error(`DELETE ${url} returned ${response.status}: ${await response.text()}`);
+    }
+  }
+}
+
+/** Gives the file an emulator project of its own, emptied for each test. No trigger fires in it. */
 export function setUpBackend() {
-  beforeEach(() => {
-    initializeApp({projectId: `demo-${randomUUID()}`});
-    Object.assign(dependencies, createTestDependencies());
-  });
-  afterEach(() => deleteApp(getApp()));
+  const projectId = `demo-${randomUUID()}`;
+  beforeAll(() => void initializeApp({projectId}));
+  beforeEach(() => void Object.assign(dependencies, createTestDependencies()));
+  afterEach(() => clearProject(projectId));
+  afterAll(() => deleteApp(getApp()));
 }
 
 export async function listNotificationEvents() {
