@@ -1,3 +1,4 @@
+import {TZDate} from '@date-fns/tz';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {proposeActivity} from '@tests/support/app/activityActions';
 import {
@@ -6,12 +7,11 @@ import {
   fillRequiredFields,
   fillTitleAndEffort,
   openCreateForm,
-  pressButton,
   typeText,
 } from '@tests/support/app/activityFormActions';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
-import {TZDate} from '@date-fns/tz';
 import {addDays, setHours, startOfDay} from 'date-fns';
 import {range} from 'es-toolkit';
 

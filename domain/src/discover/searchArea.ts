@@ -7,7 +7,7 @@ import {
 } from '../geo/areaKeys';
 import {getDistanceKm, type Point} from '../geo/point';
 import type {Region} from '../geo/regions';
-import {findTerritory, MAINLAND} from '../geo/territories';
+import {getTimeZone, MAINLAND} from '../geo/territories';
 
 export type SearchArea =
   | {kind: 'circle'; centre: Point; radiusKm: RadiusKm}
@@ -33,8 +33,7 @@ export function getAreaTimeZone(area: SearchArea): string {
   if (area.kind === 'france') {
     return MAINLAND.timeZone;
   }
-  const centre = area.kind === 'circle' ? area.centre : area.region.centre;
-  return (findTerritory(centre) ?? MAINLAND).timeZone;
+  return getTimeZone(area.kind === 'circle' ? area.centre : area.region.centre);
 }
 
 /** The smallest radius that reaches `distanceKm`, or null when none does. */

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {latitudeSchema, longitudeSchema} from '../validation/fieldSchemas';
 
 export const pointSchema = z.object({lat: latitudeSchema, lon: longitudeSchema});
@@ -7,6 +6,10 @@ export type Point = z.infer<typeof pointSchema>;
 
 const EARTH_RADIUS_KM = 6371.0088;
 export const KM_PER_LATITUDE_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+
+export function toPoint(lat: number | null, lon: number | null): Point | null {
+  return lat === null || lon === null ? null : {lat, lon};
+}
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

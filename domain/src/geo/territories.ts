@@ -34,3 +34,8 @@ export function findTerritory({lat, lon}: Point): Territory | null {
   );
   return territory ?? null;
 }
+
+/** The mainland's zone stands in for a missing point, and for one outside the coverage. */
+export function getTimeZone(point: Point | null): string {
+  return ((point && findTerritory(point)) ?? MAINLAND).timeZone;
+}

@@ -1,9 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
+import {pressButton} from './pressButton';
 
 export function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

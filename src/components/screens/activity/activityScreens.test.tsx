@@ -1,16 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {act, screen, userEvent} from '@testing-library/react-native';
-import {createActivityScenario, joinActivity} from '@tests/support/app/activityActions';
+import {
+  createActivityScenario,
+  joinActivity,
+  proposeActivity,
+} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
+import {createClub} from '@tests/support/app/groupActions';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
 import {buildParticipation} from '@tests/support/documentFactories';
 import {addMinutes} from 'date-fns';
 import {range} from 'es-toolkit';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function createJoinedScenario(overrides?: Parameters<typeof createActivityScenario>[0]) {
   const scenario = await createActivityScenario(overrides);
@@ -30,6 +32,17 @@ describe('ActivityDetailScreen', () => {
     await screen.findByText(/Waiting for the organiser/);
     const request = await readDocument(`activities/${activityId}/participations/${member.uid}`);
     expect(request).toMatchObject({note: '10 km in an hour'});
+  });
+
+  test('offers to ask again once the request is withdrawn', async () => {
+    const {member, activityId} = await createActivityScenario();
+    await member.firebase.callFunction('requestParticipation', {activityId});
+    renderApp(member, {path: `activities/${activityId}`});
+
+    await pressButton('Withdraw');
+    await pressButton('Withdraw my request');
+
+    expect(await screen.findByRole('button', {name: 'Ask to join'})).toBeOnTheScreen();
   });
 
   test('refuses to open the request sheet while offline', async () => {
@@ -129,6 +142,30 @@ describe('RequestsScreen', () => {
 
     await screen.findByText('2 of 2 going');
     expect(screen.getByRole('button', {name: 'Accept Théo'})).toBeDisabled();
+  });
+
+  test('refuses a request after a confirmation', async () => {
+    const {organiser, member, activityId} = await createActivityScenario();
+    await member.firebase.callFunction('requestParticipation', {activityId});
+    renderApp(organiser, {path: `activities/${activityId}/requests`});
+
+    await pressButton('Refuse Nora');
+    await pressButton('Refuse the request');
+
+    await screen.findByText('No request waiting');
+    const request = await readDocument(`activities/${activityId}/participations/${member.uid}`);
+    expect(request).toMatchObject({status: 'refused'});
+  });
+
+  test('accepts the requests of group members with Accept all', async () => {
+    const {admin, member, groupId} = await createClub('active');
+    const activityId = await proposeActivity(admin, {groupId});
+    await member.firebase.callFunction('requestParticipation', {activityId});
+    renderApp(admin, {path: `activities/${activityId}/requests`});
+
+    await pressButton('Accept all');
+
+    expect(await screen.findByText('2 going')).toBeOnTheScreen();
   });
 
   test('marks the new request of a member who was removed', async () => {

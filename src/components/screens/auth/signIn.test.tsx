@@ -2,12 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {getSignInCode} from '@dev/backend/backendClient';
 import {screen, userEvent} from '@testing-library/react-native';
 import {readDocument} from '@tests/support/app/emulatorData';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import {createSignedOutClient, signInWithoutProfile} from '@tests/support/app/testMembers';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function enterText(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

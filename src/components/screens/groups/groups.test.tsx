@@ -1,39 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import type {Group, GroupMember} from '@sillage/domain/groups/group';
-import {getGroupSearchKeys} from '@sillage/domain/groups/groupSearch';
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {proposeActivity} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
+import {createClub, storeMembership} from '@tests/support/app/groupActions';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
-import {buildGroup, buildGroupMember} from '@tests/support/documentFactories';
 import {range} from 'es-toolkit';
 import {GROUP_PAGE_SIZE, GroupService} from '@/services/GroupService/GroupService';
-
-function storeMembership(groupId: string, overrides: Partial<GroupMember>) {
-  const membership = buildGroupMember({groupId, ...overrides});
-  return writeDocument(`groups/${groupId}/members/${membership.userId}`, membership);
-}
-
-/** Camille is the admin. Nora's membership has the given status, or does not exist. */
-async function createClub(status: GroupMember['status'] | null, overrides: Partial<Group> = {}) {
-  const [admin, member] = await Promise.all([
-    createMember({alias: 'Camille'}),
-    createMember({alias: 'Nora'}),
-  ]);
-  const memberCount = status === 'active' ? 2 : 1;
-  const group = buildGroup({adminId: admin.uid, memberCount, ...overrides});
-  await Promise.all([
-    writeDocument(`groups/${group.id}`, {...group, searchKeys: getGroupSearchKeys(group)}),
-    storeMembership(group.id, {userId: admin.uid, alias: 'Camille', role: 'admin'}),
-    status && storeMembership(group.id, {userId: member.uid, alias: 'Nora', status}),
-  ]);
-  return {admin, member, groupId: group.id, path: `groups/${group.id}`};
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openMemberMenu(alias: string) {
   await userEvent.press(await screen.findByRole('radio', {name: 'Members'}));

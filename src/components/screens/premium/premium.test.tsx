@@ -1,10 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
 
 async function openPremium(member: TestMember, device = createFakeDevice()) {
   renderApp(member, {path: 'profile', device});

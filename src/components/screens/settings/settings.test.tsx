@@ -1,12 +1,10 @@
+import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createActivityScenario} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
+import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openSettings(member: TestMember, device = createFakeDevice()) {
   renderApp(member, {path: 'profile', device});

@@ -11,11 +11,11 @@ import {
   fillRequiredFields,
   fillTitleAndEffort,
   openCreateForm,
-  pressButton,
   searchMeetingPoint,
   typeText,
 } from '@tests/support/app/activityFormActions';
 import {readDocument} from '@tests/support/app/emulatorData';
+import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
 import {addDays, addWeeks} from 'date-fns';

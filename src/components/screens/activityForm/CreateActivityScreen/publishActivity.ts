@@ -1,7 +1,7 @@
 import type {ActivityInput} from '@sillage/domain/activities/activityInput';
 import {getWeeklyStartAt} from '@sillage/domain/activities/schedule';
+import {getTimeZone} from '@sillage/domain/geo/territories';
 import type {ActivityService} from '@/services/ActivityService/ActivityService';
-import {getTimeZone} from '../values/startTime';
 
 /**
  * `createActivity` ignores the values of an id that already exists. An attempt that got no answer

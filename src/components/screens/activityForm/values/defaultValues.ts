@@ -1,11 +1,12 @@
 import type {Activity, ActivityDetails} from '@sillage/domain/activities/activity';
+import {toPoint} from '@sillage/domain/geo/point';
+import {getTimeZone} from '@sillage/domain/geo/territories';
 import {LIMITS} from '@sillage/domain/limits';
 import {SPORT_IDS} from '@sillage/domain/sports/sports';
 import type {User} from '@sillage/domain/users/user';
 import {pick, range} from 'es-toolkit';
 import type {ActivityFormValues, MeetingPointValues, TrainingSetValues} from './ActivityFormValues';
-import {toPoint} from './meetingPoint';
-import {getDefaultStartAt, getNextWeeklyStartAt, getTimeZone} from './startTime';
+import {getDefaultStartAt, getNextWeeklyStartAt} from './startTime';
 
 export const DEFAULT_TRAINING_SET: TrainingSetValues = {
   repeatCount: 8,

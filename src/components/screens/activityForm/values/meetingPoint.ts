@@ -1,13 +1,9 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
 import {parseCoordinates} from '@sillage/domain/addresses/parseCoordinates';
-import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
+import {getDistanceKm, type Point, toPoint} from '@sillage/domain/geo/point';
 import type {MeetingPointValues} from './ActivityFormValues';
 
 const ADJUSTMENT_MAX_DISTANCE_KM = 5;
-
-export function toPoint(lat: number | null, lon: number | null): Point | null {
-  return lat === null || lon === null ? null : {lat, lon};
-}
 
 export function buildSearchedPoint(result: AddressResult): MeetingPointValues {
   const {lat, lon, label, commune, precision} = result;

@@ -1,14 +1,8 @@
 import {tz, TZDate} from '@date-fns/tz';
 import {getStartAtError, getWeeklyStartAt} from '@sillage/domain/activities/schedule';
-import type {Point} from '@sillage/domain/geo/point';
-import {findTerritory, MAINLAND} from '@sillage/domain/geo/territories';
 import {addDays, differenceInWeeks, setHours, startOfDay, transpose} from 'date-fns';
 
 const DEFAULT_START_HOUR = 9;
-
-export function getTimeZone(point: Point | null): string {
-  return ((point && findTerritory(point)) ?? MAINLAND).timeZone;
-}
 
 export function getDefaultStartAt(now: Date, timeZone: string): Date {
   const tomorrow = startOfDay(addDays(now, 1, {in: tz(timeZone)}));

@@ -1,16 +1,13 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createActivityScenario, joinActivity} from '@tests/support/app/activityActions';
 import {offerRide, takeSeat} from '@tests/support/app/carpoolActions';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import type {TestMember} from '@tests/support/app/testMembers';
 import {addDays} from 'date-fns';
 
 function openCarpool(member: TestMember, activityId: string) {
   renderApp(member, {path: `activities/${activityId}/carpool`});
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 /** Camille offers 2 seats, and Nora is accepted in the activity. */
@@ -72,4 +69,44 @@ test('frees the seat that a rider gives up', async () => {
   await pressButton('Yes, give it up');
 
   expect(await screen.findByText('2 seats left')).toBeOnTheScreen();
+});
+
+test('removes a request that the driver declines', async () => {
+  const {driver, rider, activityId, offerKey} = await createOfferScenario();
+  await rider.firebase.callFunction('requestCarpoolSeat', offerKey);
+  openCarpool(driver, activityId);
+
+  await pressButton('Decline Nora');
+
+  await screen.findByText('Request declined.');
+  await waitFor(() => expect(screen.queryByText('1 seat request')).not.toBeOnTheScreen());
+});
+
+test('returns to the empty state when the driver cancels the only offer', async () => {
+  const {driver, activityId} = await createOfferScenario();
+  openCarpool(driver, activityId);
+
+  await pressButton('Cancel ride');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('No rides yet')).toBeOnTheScreen();
+});
+
+test('stays on the carpool when a save completes after its form was closed', async () => {
+  const {driver, activityId} = await createOfferScenario();
+  openCarpool(driver, activityId);
+  await pressButton('Edit');
+  let completeSave = () => {};
+  jest.spyOn(driver.firebase, 'callFunction').mockReturnValueOnce(
+    new Promise<void>((resolve) => {
+      completeSave = resolve;
+    }),
+  );
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await act(async () => completeSave());
+
+  await screen.findByText('Your ride is updated.');
+  expect(screen.getByText('2 seats left')).toBeOnTheScreen();
 });

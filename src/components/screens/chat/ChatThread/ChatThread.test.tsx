@@ -1,6 +1,7 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createActivityScenario, joinActivity} from '@tests/support/app/activityActions';
 import {deleteDocument, readDocument, writeDocument} from '@tests/support/app/emulatorData';
+import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
 import {buildGroup, buildGroupMember} from '@tests/support/documentFactories';
@@ -20,10 +21,6 @@ async function createChatScenario() {
 
 function openChat(member: TestMember, activityId: string) {
   return renderApp(member, {path: `activities/${activityId}/chat`});
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function sendMessage(body: string) {

@@ -1,21 +1,45 @@
-import type {ReactElement} from 'react';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+import {Button} from '@/components/blocks/Button/Button';
+import {FieldError} from '@/components/blocks/FieldError/FieldError';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
-import {QueryPlaceholder} from '../QueryPlaceholder/QueryPlaceholder';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {getErrorReason} from '@/utils/errors/readError';
 
 interface PageFooterProps {
-  query: {hasNextPage: boolean; error: Error | null; fetchNextPage: () => unknown};
+  query: UseInfiniteQueryResult<unknown>;
+  skeleton?: ReactNode;
+  className?: string;
 }
 
-/** The end of a list that has a further page: its skeleton, or why it did not load. */
-export function PageFooter({query}: PageFooterProps): ReactElement | null {
-  if (!query.hasNextPage) {
+/** The end of a list that has a further page: its skeleton, or a button with the last error. */
+export function PageFooter({
+  query,
+  skeleton = <RowSkeleton count={1} />,
+  className,
+}: PageFooterProps): ReactElement | null {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!query.hasNextPage || !isOnline) {
     return null;
   }
+  if (query.isFetchingNextPage) {
+    return <View className={className}>{skeleton}</View>;
+  }
   return (
-    <QueryPlaceholder
-      query={{error: query.error, refetch: query.fetchNextPage}}
-      skeleton={<RowSkeleton count={1} />}
-      isInline
-    />
+    <View className={twMerge('gap-2', className)}>
+      {query.isFetchNextPageError && (
+        <FieldError message={t(`errors.${getErrorReason(query.error)}`)} />
+      )}
+      <Button
+        variant="secondary"
+        label={t('common.loadMore')}
+        onPress={() => void query.fetchNextPage()}
+      />
+    </View>
   );
 }

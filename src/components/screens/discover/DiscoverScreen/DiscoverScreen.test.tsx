@@ -1,13 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {Point} from '@sillage/domain/geo/point';
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {writeDocument} from '@tests/support/app/emulatorData';
+import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
 import {buildActivityAt} from '@tests/support/discoverFixtures';
 import {addDays} from 'date-fns';
 import {Platform} from 'react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const LONDON = {lat: 51.5, lon: -0.12};
 const MAYOTTE = {lat: -12.78, lon: 45.23, regionCode: '06'};
@@ -33,10 +34,6 @@ function createDeviceAt(position: Point, permission = 'granted') {
   const device = createFakeDevice();
   Object.assign(device.location, {permission, position});
   return device;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function pressChip(name: string) {

@@ -17,6 +17,7 @@ import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/Que
 import {useMyGroups} from '@/hooks/useMyGroups';
 import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {loadNextPage} from '@/utils/paging';
 import {GroupCard} from './components/GroupCard';
 import {GroupSearchField} from './components/GroupSearchField';
 import {MyGroupCard} from './components/MyGroupCard';
@@ -36,12 +37,12 @@ export function GroupsScreen(): ReactElement {
   const origin = useGroupOrigin();
   const myGroupsQuery = useMyGroups();
   const results = useGroupResults(search, origin.point);
-  const pullToRefresh = usePullToRefresh(results.refetch);
+  const pullToRefresh = usePullToRefresh(results.query.refetch);
   const listRef = useRef<FlashListRef<GroupRow>>(null);
   useScrollToTop(listRef);
 
   const isSearching = search !== null;
-  const rows = buildGroupRows(myGroupsQuery.data ?? [], results.items ?? [], isSearching);
+  const rows = buildGroupRows(myGroupsQuery.data ?? [], results.groups, isSearching);
 
   const openGroup = useCallback(
     (group: Group) => {
@@ -102,10 +103,10 @@ export function GroupsScreen(): ReactElement {
             keyboardDismissMode="on-drag"
             contentContainerStyle={{paddingTop: isSearching ? 8 : 0, paddingBottom: 16}}
             {...pullToRefresh}
-            onEndReached={results.canAutoLoad ? results.loadMore : undefined}
+            onEndReached={results.isPagingAutomatic ? () => loadNextPage(results.query) : undefined}
             ListFooterComponent={
               <ResultsFooter
-                results={results}
+                query={results.query}
                 emptyCause={getEmptyCause(rows, isSearching)}
                 onCreate={handleCreate}
               />

@@ -11,6 +11,7 @@ import {PageFooter} from '@/components/screens/common/PageFooter/PageFooter';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
 import {useHeader} from '@/hooks/useHeader';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {loadNextPage} from '@/utils/paging';
 import {InboxRow} from './components/InboxRow';
 import {useInbox} from './hooks/useInbox';
 
@@ -51,7 +52,7 @@ export function InboxScreen(): ReactElement {
           keyExtractor={({id}) => id}
           renderItem={({item}) => <InboxRow entry={item} />}
           maintainVisibleContentPosition={{disabled: true}}
-          onEndReached={() => void inbox.fetchNextPage({cancelRefetch: false})}
+          onEndReached={() => loadNextPage(inbox)}
           ListFooterComponent={<PageFooter query={inbox} />}
           contentContainerStyle={{
             paddingHorizontal: 16,

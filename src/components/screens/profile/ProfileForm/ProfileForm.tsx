@@ -82,7 +82,6 @@ export function ProfileForm({form, saving, header}: ProfileFormProps): ReactElem
         hint={t('profile.form.contactEmailHint')}
         autoCapitalize="none"
         autoComplete="email"
-        autoCorrect={false}
         inputMode="email"
         autoCorrect={false}
         returnKeyType="done"

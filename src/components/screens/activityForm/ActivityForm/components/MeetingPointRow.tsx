@@ -1,4 +1,5 @@
 import {isApproximate} from '@sillage/domain/addresses/address';
+import {toPoint} from '@sillage/domain/geo/point';
 import {type ReactElement, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,6 @@ import {PinSheet} from '@/components/screens/addresses/PinSheet/PinSheet';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useProfile} from '@/hooks/useProfile';
 import type {ActivityFormApi} from '../../values/ActivityFormValues';
-import {toPoint} from '../../values/meetingPoint';
 import {useMeetingPoint} from '../hooks/useMeetingPoint';
 
 export function MeetingPointRow({form}: {form: ActivityFormApi}): ReactElement {

@@ -1,11 +1,12 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
-import type {Point} from '@sillage/domain/geo/point';
+import {type Point, toPoint} from '@sillage/domain/geo/point';
+import {getTimeZone} from '@sillage/domain/geo/territories';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useLocationRequest} from '@/hooks/useLocationRequest';
 import type {ActivityFormApi, MeetingPointValues} from '../../values/ActivityFormValues';
-import {buildPinnedPoint, buildSearchedPoint, toPoint} from '../../values/meetingPoint';
-import {getTimeZone, moveToTimeZone} from '../../values/startTime';
+import {buildPinnedPoint, buildSearchedPoint} from '../../values/meetingPoint';
+import {moveToTimeZone} from '../../values/startTime';
 
 const SET_OPTIONS = {shouldDirty: true};
 

@@ -19,7 +19,7 @@ export type ActivityPages = InfiniteData<ActivityPage>;
 export interface ActivityList {
   query: UseInfiniteQueryResult<ActivityPages>;
   activities: Activity[];
-  /** False after a capped or failed page: the member then asks for the next one. */
+  /** False after a capped page: the member then asks for the next one. */
   isPagingAutomatic: boolean;
   refreshList: () => Promise<unknown>;
 }
@@ -59,7 +59,7 @@ export function useActivityList(search: ActivitySearch, now: Date): ActivityList
   return {
     query,
     activities,
-    isPagingAutomatic: lastPage !== undefined && !isPageCapped(lastPage) && !query.isError,
+    isPagingAutomatic: lastPage !== undefined && !isPageCapped(lastPage),
     refreshList,
   };
 }

@@ -1,6 +1,6 @@
 import type {SearchArea} from '@sillage/domain/discover/searchArea';
 import type {RadiusKm} from '@sillage/domain/geo/areaKeys';
-import type {Point} from '@sillage/domain/geo/point';
+import {type Point, toPoint} from '@sillage/domain/geo/point';
 import {REGIONS} from '@sillage/domain/geo/regions';
 import {useAtom} from 'jotai';
 import {useCommune} from '@/hooks/useCommune';
@@ -54,10 +54,8 @@ export function useSearchArea(): AreaState {
   const [scope, setScope] = useAtom(scopeAtom);
   const [radiusKm, setRadiusKm] = useAtom(radiusAtom);
 
-  const home =
-    homeLat === null || homeLon === null || homeLabel === null
-      ? null
-      : {label: homeLabel, point: {lat: homeLat, lon: homeLon}};
+  const homePoint = toPoint(homeLat, homeLon);
+  const home = homePoint && homeLabel !== null ? {label: homeLabel, point: homePoint} : null;
   const centre = resolveCentre(origin, device.centre, home);
   const commune = useCommune(centre?.label === null ? centre.point : null).data ?? null;
 
@@ -89,7 +87,7 @@ export function useSearchArea(): AreaState {
   return {
     area,
     centre: centre && {...centre, label: centre.label ?? commune},
-    referencePoint: area.kind === 'circle' ? area.centre : (device.centre ?? home?.point ?? null),
+    referencePoint: area.kind === 'circle' ? area.centre : (device.centre ?? homePoint),
     home,
     device,
     selectOrigin,

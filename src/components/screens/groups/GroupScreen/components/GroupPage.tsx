@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import type {LiveQuery} from '@/hooks/useLiveQuery';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {loadNextPage} from '@/utils/paging';
 import type {GroupSegment} from '../groupSegment';
 import {type GroupListItem, useSegmentList} from '../hooks/useSegmentList';
 import {GroupActionBar} from './GroupActionBar';
@@ -32,7 +33,7 @@ export function GroupPage({group, membershipQuery, onDelete}: GroupPageProps): R
   const segment = isMember && chosenSegment === 'chat' ? 'outings' : chosenSegment;
   const list = useSegmentList(group, membership, segment);
   const pullToRefresh = usePullToRefresh(async () => list?.refetch());
-  const items = list?.items ?? [];
+  const items = list?.data ?? [];
 
   function handleSegmentChange(nextSegment: GroupSegment): void {
     // Under the cover, the keyboard would leave no room for the messages.
@@ -76,7 +77,7 @@ export function GroupPage({group, membershipQuery, onDelete}: GroupPageProps): R
         contentContainerStyle={{paddingBottom: 16}}
         {...pullToRefresh}
         progressViewOffset={insets.top}
-        onEndReached={list?.error ? undefined : list?.loadMore}
+        onEndReached={() => list && loadNextPage(list)}
         onScroll={({nativeEvent}) =>
           setIsCoverHidden(nativeEvent.contentOffset.y > COVER_HEIGHT - TOP_BAR_HEIGHT)
         }

@@ -1,8 +1,9 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {Group, GroupMember} from '@sillage/domain/groups/group';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {getGroupMembersKey} from '@/cache/queryKeys';
 import {useDependencies} from '@/hooks/useDependencies';
-import {type PagedQuery, usePagedQuery} from '../../hooks/usePagedQuery';
+import {useGroupPages} from '../../hooks/useGroupPages';
 import type {GroupSegment} from '../groupSegment';
 
 export type GroupListItem = Activity | GroupMember;
@@ -12,18 +13,18 @@ export function useSegmentList(
   {id: groupId}: Group,
   membership: GroupMember | null | undefined,
   segment: GroupSegment,
-): PagedQuery<GroupListItem> | null {
+): UseInfiniteQueryResult<GroupListItem[]> | null {
   const {clock, groupService} = useDependencies();
   const isMember = membership?.status === 'active';
   const areMembersShown = segment === 'members' && isMember;
 
-  const outings = usePagedQuery<Activity>({
+  const outings = useGroupPages<Activity>({
     queryKey: ['groupOutings', groupId, isMember],
     fetchPage: (lastOuting) =>
       groupService.fetchOutings({groupId, isMember, from: clock.getNow()}, lastOuting),
     isEnabled: segment === 'outings' && membership !== undefined,
   });
-  const members = usePagedQuery<GroupMember>({
+  const members = useGroupPages<GroupMember>({
     queryKey: getGroupMembersKey(groupId),
     fetchPage: (lastMember) => groupService.fetchMembers(groupId, lastMember),
     isEnabled: areMembersShown,

@@ -5,13 +5,14 @@ import {Card} from '@/components/blocks/Card/Card';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {Skeleton} from '@/components/blocks/Skeleton/Skeleton';
 import {SkeletonGroup} from '@/components/blocks/SkeletonGroup/SkeletonGroup';
+import {PageFooter} from '@/components/screens/common/PageFooter/PageFooter';
+import {QueryErrorBanner} from '@/components/screens/common/QueryErrorBanner/QueryErrorBanner';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
-import {NextPageFooter} from '../../components/NextPageFooter';
 import type {EmptyCause} from '../groupRows';
 import type {GroupResults} from '../hooks/useGroupResults';
 
 interface ResultsFooterProps {
-  results: GroupResults;
+  query: GroupResults['query'];
   /** Null while the list has results to show. */
   emptyCause: EmptyCause | null;
   onCreate: () => void;
@@ -29,14 +30,14 @@ function GroupCardSkeleton(): ReactElement {
   );
 }
 
-export function ResultsFooter({results, emptyCause, onCreate}: ResultsFooterProps): ReactElement {
+export function ResultsFooter({query, emptyCause, onCreate}: ResultsFooterProps): ReactElement {
   const {t} = useTranslation();
 
-  if (!results.items) {
+  if (!query.data) {
     return (
       <QueryPlaceholder
         isInline
-        query={results}
+        query={query}
         skeleton={
           <SkeletonGroup className="gap-3 px-4">
             <GroupCardSkeleton />
@@ -46,8 +47,13 @@ export function ResultsFooter({results, emptyCause, onCreate}: ResultsFooterProp
       />
     );
   }
-  if (emptyCause === null || results.hasMore) {
-    return <NextPageFooter query={results} />;
+  if (emptyCause === null || query.hasNextPage) {
+    return (
+      <>
+        {query.isRefetchError && <QueryErrorBanner query={query} className="mx-4 mt-3" />}
+        <PageFooter query={query} className="mx-4 mt-3" />
+      </>
+    );
   }
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import type {Point} from '@sillage/domain/geo/point';
+import {type Point, toPoint} from '@sillage/domain/geo/point';
 import {useMemo} from 'react';
 import {useDeviceLocation} from '@/hooks/useDeviceLocation';
 import {useProfile} from '@/hooks/useProfile';
@@ -14,10 +14,7 @@ export interface GroupOrigin {
 export function useGroupOrigin(): GroupOrigin {
   const {homeLat, homeLon} = useProfile();
   const {centre, isLocating, locateDevice} = useDeviceLocation();
-  const home = useMemo(
-    () => (homeLat === null || homeLon === null ? null : {lat: homeLat, lon: homeLon}),
-    [homeLat, homeLon],
-  );
+  const home = useMemo(() => toPoint(homeLat, homeLon), [homeLat, homeLon]);
 
   return {
     point: centre ?? home,

@@ -2,16 +2,20 @@ import {FRANCE_AREA_KEY, getCircleAreaKeys} from '@sillage/domain/geo/areaKeys';
 import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
 import type {Group} from '@sillage/domain/groups/group';
 import {type GroupSearch, matchesGroupSearch} from '@sillage/domain/groups/groupSearch';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useDependencies} from '@/hooks/useDependencies';
 import {GROUP_PAGE_SIZE} from '@/services/GroupService/GroupService';
 import {GROUP_LIST_NAME} from '../../groupCache';
-import {type PagedQuery, usePagedQuery} from '../../hooks/usePagedQuery';
+import {useGroupPages} from '../../hooks/useGroupPages';
 
 const NEARBY_RADIUS_KM = 50;
 
-export interface GroupResults extends PagedQuery<Group> {
+export interface GroupResults {
+  query: UseInfiniteQueryResult<Group[]>;
+  /** The loaded groups that match. */
+  groups: Group[];
   /** False after a page without a match, so that scrolling never reads the whole collection. */
-  canAutoLoad: boolean;
+  isPagingAutomatic: boolean;
 }
 
 /** The groups that match `search`, or without one, the groups around `point` or in all of France. */
@@ -20,7 +24,7 @@ export function useGroupResults(search: GroupSearch | null, point: Point | null)
   const filter = search
     ? {searchKey: search.queryKey}
     : {areaKeys: point ? getCircleAreaKeys(point, NEARBY_RADIUS_KM) : [FRANCE_AREA_KEY]};
-  const query = usePagedQuery<Group>({
+  const query = useGroupPages<Group>({
     queryKey: [GROUP_LIST_NAME, filter],
     fetchPage: (lastGroup) => groupService.fetchGroups(filter, lastGroup),
   });
@@ -31,9 +35,10 @@ export function useGroupResults(search: GroupSearch | null, point: Point | null)
       : !point || getDistanceKm(point, group) <= NEARBY_RADIUS_KM;
   }
 
+  const loadedGroups = query.data ?? [];
   return {
-    ...query,
-    items: query.items?.filter(isMatch),
-    canAutoLoad: !query.error && (query.items?.slice(-GROUP_PAGE_SIZE).some(isMatch) ?? false),
+    query,
+    groups: loadedGroups.filter(isMatch),
+    isPagingAutomatic: loadedGroups.slice(-GROUP_PAGE_SIZE).some(isMatch),
   };
 }

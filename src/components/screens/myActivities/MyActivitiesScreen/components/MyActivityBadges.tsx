@@ -1,6 +1,7 @@
 import type {ActivityDetails} from '@sillage/domain/activities/activity';
 import {hasStarted, isChatWritable, isMinimumNoticeDue} from '@sillage/domain/activities/schedule';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
+import {isOrganiser} from '@sillage/domain/participations/viewerActions';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -58,9 +59,7 @@ export function MyActivityBadges({
       {isInProgress && (
         <Badge tone="success" label={t('myActivities.inProgress')} className="mt-1" />
       )}
-      {participation.role === 'organiser' && takesRequests && (
-        <RequestsBadge activityId={activity.id} />
-      )}
+      {isOrganiser(participation) && takesRequests && <RequestsBadge activityId={activity.id} />}
       {isAccepted(participation) && isChatWritable(activity, now) && (
         <UnreadBadge activityId={activity.id} />
       )}

@@ -1,4 +1,5 @@
 import {getCurrentStatus} from '@sillage/domain/activities/schedule';
+import {isOrganiser} from '@sillage/domain/participations/viewerActions';
 import {compact} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,7 +43,7 @@ export const MyActivityCard = memo(function MyActivityCard({
     attendance,
   ]).join(' · ');
   const canProposeAgain =
-    participation.role === 'organiser' && (status === 'past' || status === 'cancelled');
+    isOrganiser(participation) && (status === 'past' || status === 'cancelled');
 
   return (
     <Card className="mb-3 p-0">

@@ -17,6 +17,7 @@ import type {
   MyActivity,
   Period,
 } from '@/services/MyActivitiesService/MyActivitiesService';
+import {loadNextPage} from '@/utils/paging';
 import {MyActivityCard} from './MyActivityCard';
 import {SectionEmptyState} from './SectionEmptyState';
 
@@ -85,7 +86,7 @@ export function MyActivityList({section}: {section: MyActivitiesSection}): React
             )
           }
           maintainVisibleContentPosition={{disabled: true}}
-          onEndReached={() => void lastQuery.fetchNextPage({cancelRefetch: false})}
+          onEndReached={() => loadNextPage(lastQuery)}
           ListFooterComponent={<PageFooter query={lastQuery} />}
           contentContainerStyle={{paddingHorizontal: 16, paddingVertical: 4}}
         />

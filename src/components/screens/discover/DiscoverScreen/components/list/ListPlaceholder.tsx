@@ -38,7 +38,7 @@ export function ListPlaceholder({discover, query}: ListPlaceholderProps): ReactE
         title={t('discover.noMatchYet.title')}
         message={t('discover.noMatchYet.message')}
         action={{
-          label: t('discover.loadMore'),
+          label: t('common.loadMore'),
           onPress: handleLoadMore,
           isBusy: query.isFetchingNextPage,
         }}

@@ -4,19 +4,21 @@ import {getDayStart} from '@sillage/domain/discover/dateFilter';
 import {type ReactElement, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, View} from 'react-native';
+import {ActivityCardSkeleton} from '@/components/blocks/ActivityCardSkeleton/ActivityCardSkeleton';
 import {Button} from '@/components/blocks/Button/Button';
 import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
+import {PageFooter} from '@/components/screens/common/PageFooter/PageFooter';
+import {QueryErrorBanner} from '@/components/screens/common/QueryErrorBanner/QueryErrorBanner';
 import {useColors} from '@/hooks/useColors';
 import {useFormatter} from '@/hooks/useFormatter';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {loadNextPage} from '@/utils/paging';
 import type {ActivityList} from '../../hooks/useActivityList';
 import {groupByDay, type ListItem} from '../../utils/groupByDay';
 import type {ResultsProps} from '../discoverProps';
 import {FranceSummary} from '../FranceSummary';
-import {QueryErrorBanner} from '../QueryErrorBanner';
 import {ResultCard} from '../ResultCard';
-import {ListFooter} from './ListFooter';
 import {ListPlaceholder} from './ListPlaceholder';
 import {LocationNotice} from './LocationNotice';
 
@@ -41,12 +43,6 @@ export function ResultList({
   const {query, activities} = list;
   const {timeZone, referencePoint} = discover;
   const items = useMemo(() => groupByDay(activities, timeZone), [activities, timeZone]);
-
-  function handleEndReached(): void {
-    if (list.isPagingAutomatic && query.hasNextPage) {
-      void query.fetchNextPage({cancelRefetch: false});
-    }
-  }
 
   function renderItem({item}: {item: ListItem}): ReactElement {
     return item.type === 'day' ? (
@@ -95,8 +91,12 @@ export function ResultList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         ListEmptyComponent={<ListPlaceholder discover={discover} query={query} />}
-        ListFooterComponent={items.length > 0 ? <ListFooter list={list} /> : null}
-        onEndReached={handleEndReached}
+        ListFooterComponent={
+          items.length > 0 ? (
+            <PageFooter query={query} skeleton={<ActivityCardSkeleton count={1} />} />
+          ) : null
+        }
+        onEndReached={list.isPagingAutomatic ? () => loadNextPage(query) : undefined}
         onEndReachedThreshold={1}
         refreshControl={
           <RefreshControl

@@ -4,12 +4,12 @@ import {ActivityIndicator, View} from 'react-native';
 import {Banner} from '@/components/blocks/Banner/Banner';
 import {Text} from '@/components/blocks/Text/Text';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
+import {QueryErrorBanner} from '@/components/screens/common/QueryErrorBanner/QueryErrorBanner';
 import {useColors} from '@/hooks/useColors';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {SHADOWS} from '@/theme/shadows';
 import type {MapActivities} from '../../hooks/useMapActivities';
 import type {ResultsProps} from '../discoverProps';
-import {QueryErrorBanner} from '../QueryErrorBanner';
 
 interface MapStatusProps {
   results: MapActivities;

@@ -6,10 +6,11 @@ import {getErrorReason} from '@/utils/errors/readError';
 
 interface QueryErrorBannerProps {
   query: {error: Error | null; isFetching: boolean; refetch: () => unknown};
+  className?: string;
 }
 
 /** A failed read beside content that stays on screen. Offline has a banner of its own. */
-export function QueryErrorBanner({query}: QueryErrorBannerProps): ReactElement | null {
+export function QueryErrorBanner({query, className}: QueryErrorBannerProps): ReactElement | null {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
 
@@ -21,6 +22,7 @@ export function QueryErrorBanner({query}: QueryErrorBannerProps): ReactElement |
       tone="danger"
       message={t(`errors.${getErrorReason(query.error)}`)}
       action={{label: t('common.retry'), onPress: () => void query.refetch()}}
+      className={className}
     />
   );
 }
