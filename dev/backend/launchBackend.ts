@@ -43,6 +43,7 @@ function startEmulators(supervisor: Supervisor): Promise<void> {
     ],
     env: {
       METADATA_SERVER_DETECTION: 'none',
+      NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./disableKeepAlive.js'))}`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       // Skips the CLI's registry look-up of the latest firebase-functions version.
       npm_config_offline: 'true',

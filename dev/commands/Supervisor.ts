@@ -79,6 +79,9 @@ export class Supervisor {
     {command, args, cwd, env}: ProcessOptions,
     output: 'inherit' | 'pipe',
   ): ChildProcess {
+    if (this.isStopping) {
+      throw new CommandError(`${command} was not started: the command is stopping.`);
+    }
     // In its own process group, the child gets one SIGINT from `stopAll` and none from the
     // terminal. On a second SIGINT the Firebase CLI exits and leaves its Java process running.
     const child = spawn(command, args, {

@@ -16,10 +16,10 @@ import {addDays, setHours, startOfDay} from 'date-fns';
 import {range} from 'es-toolkit';
 
 // No other test proposes an activity around this town, so its map shows one pin.
-const MENDE = {homeLat: 44.5181, homeLon: 3.5006, homeLabel: 'Mende'};
+const CAHORS = {homeLat: 44.4491, homeLon: 1.4366, homeLabel: 'Cahors'};
 
 test('2. a created trail run appears on another member’s map with its pace', async () => {
-  const [organiser, viewer] = await Promise.all([createMember(), createMember(MENDE)]);
+  const [organiser, viewer] = await Promise.all([createMember(), createMember(CAHORS)]);
   const tomorrow = startOfDay(addDays(TZDate.tz('Europe/Paris'), 1));
   renderApp(organiser);
   await openCreateForm();
@@ -27,7 +27,7 @@ test('2. a created trail run appears on another member’s map with its pace', a
   fireEvent.press(screen.getByRole('radio', {name: 'Intermediate'}));
   await fillTitleAndEffort('Sunrise on the causse');
   await chooseStart(setHours(tomorrow, 7));
-  await chooseMeetingPoint('mende', /^Mende, 48/);
+  await chooseMeetingPoint('cahors', /^Cahors, 46/);
   typeText('Maximum people', '4');
   await pressButton('Publish');
   await screen.findByText('Your activity is published.');

@@ -12,6 +12,9 @@ export interface TestMember {
   firebase: FirebaseClient;
 }
 
+/** No test proposes an activity here, so Discover renders no cards under the screen being tested. */
+const QUIET_HOME = {homeLat: 48.4587, homeLon: -5.0951, homeLabel: 'Ouessant'};
+
 export function createSignedOutClient(): FirebaseClient {
   const firebase = connectToEmulators(inMemoryPersistence, randomUUID());
   closeAfterTest(firebase.firestore);
@@ -28,6 +31,9 @@ export async function signInWithoutProfile(): Promise<TestMember> {
 
 export async function createMember(overrides: Partial<User> = {}): Promise<TestMember> {
   const member = await signInWithoutProfile();
-  await writeDocument(`users/${member.uid}`, buildUser({id: member.uid, ...overrides}));
+  await writeDocument(
+    `users/${member.uid}`,
+    buildUser({id: member.uid, ...QUIET_HOME, ...overrides}),
+  );
   return member;
 }
