@@ -73,7 +73,6 @@ export const activity = {
     cancelLabel: 'Cancel the activity',
     proposeAgain: 'Propose again',
     discover: 'Find another activity',
-    report: 'Report this activity',
   },
   request: {
     explanation:
@@ -113,7 +112,6 @@ export const activity = {
     planAction: 'Share my plan',
     planHint: 'Tell someone you trust when you’ll be back',
     plan: 'Here’s my plan, so that you know where I am.\n{{sport}}, around {{commune}}\nStart: {{start}}\nExpected end: {{end}} (local time)',
-    failed: 'Sharing couldn’t be opened.',
   },
   notFound: {
     title: 'Activity not found',

@@ -26,7 +26,6 @@ export const chat = {
   },
   menu: {
     title: 'Message options',
-    block: 'Block {{alias}}',
   },
   link: {
     shared: 'Take a look at this activity:',

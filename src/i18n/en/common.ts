@@ -8,7 +8,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   edit: 'Edit',
-  delete: 'Delete',
   share: 'Share',
   accept: 'Accept',
   refuse: 'Refuse',

@@ -2,7 +2,6 @@ export const discover = {
   allFrance: 'All France',
   showMap: 'Map',
   showList: 'List',
-  loadMore: 'Load more',
   activityCount_one: '{{total}} activity',
   activityCount_other: '{{total}} activities',
   title: {

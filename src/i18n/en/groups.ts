@@ -4,7 +4,6 @@ export const groups = {
   memberCount_other: '{{count, number}} members',
   newMessages: 'New messages',
   createGroup: 'Create a group',
-  loadMore: 'Load more',
   list: {
     title: 'Groups',
     create: 'Create',
@@ -65,7 +64,6 @@ export const groups = {
   },
   share: {
     text: '{{name}} is on Sillage: {{link}}',
-    failed: 'The link couldn’t be shared.',
   },
   request: {action: 'Ask to join', full: 'This group is full', done: 'Request sent.'},
   withdrawal: {
@@ -113,8 +111,6 @@ export const groups = {
   requests: {
     title: 'Requests to join',
     hint: 'Members see the chat, the member list and members-only outings.',
-    accept: 'Accept {{alias}}',
-    refuse: 'Refuse {{alias}}',
     accepted: '{{alias}} joined the group.',
     more: 'These are the oldest requests. Later ones appear as you answer them.',
     empty: {

@@ -1,10 +1,6 @@
 export const myActivities = {
   sections: {organised: 'Organised', joined: 'Joined', pending: 'Pending'},
   periods: {upcoming: 'Upcoming', past: 'Past'},
-  going_one: '{{count}} going',
-  going_other: '{{count}} going',
-  goingOfMax_one: '{{count}} of {{max}} going',
-  goingOfMax_other: '{{count}} of {{max}} going',
   went_one: '{{count}} went',
   went_other: '{{count}} went',
   requests_one: '{{count}} request',

@@ -48,8 +48,6 @@ export const requests = {
     call: 'Call {{alias}}',
     email: 'E-mail {{alias}}',
     contactFailed: 'No app could be opened. Their contact: {{contact}}',
-    report: 'Report {{alias}}',
-    block: 'Block {{alias}}',
   },
   participants: {
     title: 'Participants',

@@ -75,7 +75,6 @@ export const activity: typeof english = {
     cancelLabel: 'Annuler l’activité',
     proposeAgain: 'Reproposer',
     discover: 'Trouver une autre activité',
-    report: 'Signaler cette activité',
   },
   request: {
     explanation:
@@ -115,7 +114,6 @@ export const activity: typeof english = {
     planAction: 'Prévenir un proche',
     planHint: 'Partage l’heure, la commune et ton retour prévu',
     plan: 'Voici mon programme, pour que tu saches où je suis.\n{{sport}}, secteur {{commune}}\nDépart : {{start}}\nFin prévue : {{end}} (heure locale)',
-    failed: 'Impossible d’ouvrir le partage.',
   },
   notFound: {
     title: 'Activité introuvable',

@@ -29,7 +29,6 @@ export const chat: typeof english = {
   },
   menu: {
     title: 'Options du message',
-    block: 'Bloquer {{alias}}',
   },
   link: {
     shared: 'Une activité à découvrir\u00A0:',

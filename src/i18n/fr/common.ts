@@ -10,7 +10,6 @@ export const common: typeof english = {
   retry: 'Réessayer',
   save: 'Enregistrer',
   edit: 'Modifier',
-  delete: 'Supprimer',
   share: 'Partager',
   accept: 'Accepter',
   refuse: 'Refuser',

@@ -4,7 +4,6 @@ export const discover: typeof english = {
   allFrance: 'Toute la France',
   showMap: 'Carte',
   showList: 'Liste',
-  loadMore: 'Voir la suite',
   activityCount_one: '{{total}} activité',
   activityCount_other: '{{total}} activités',
   title: {

@@ -11,7 +11,6 @@ export const groups: typeof english = {
   memberCount_other: '{{count, number}} membres',
   newMessages: 'Nouveaux messages',
   createGroup: 'Créer un groupe',
-  loadMore: 'Voir plus',
   list: {
     title: 'Groupes',
     create: 'Créer',
@@ -72,7 +71,6 @@ export const groups: typeof english = {
   },
   share: {
     text: 'Retrouve « {{name}} » sur Sillage : {{link}}',
-    failed: 'Le lien n’a pas pu être partagé.',
   },
   request: {
     action: 'Demander à rejoindre',
@@ -125,8 +123,6 @@ export const groups: typeof english = {
   requests: {
     title: 'Demandes d’adhésion',
     hint: 'Les membres voient la discussion, la liste des membres et les sorties réservées.',
-    accept: 'Accepter {{alias}}',
-    refuse: 'Refuser {{alias}}',
     accepted: '{{alias}} a rejoint le groupe.',
     more: 'Voici les demandes les plus anciennes. Les suivantes s’affichent au fil de tes réponses.',
     empty: {

@@ -3,10 +3,6 @@ import type {myActivities as english} from '@/i18n/en/myActivities';
 export const myActivities: typeof english = {
   sections: {organised: 'J’organise', joined: 'Je participe', pending: 'En attente'},
   periods: {upcoming: 'À venir', past: 'Passées'},
-  going_one: '{{count}} inscrit',
-  going_other: '{{count}} inscrits',
-  goingOfMax_one: '{{count}} inscrit sur {{max}}',
-  goingOfMax_other: '{{count}} inscrits sur {{max}}',
   went_one: '{{count}} participant',
   went_other: '{{count}} participants',
   requests_one: '{{count}} demande',

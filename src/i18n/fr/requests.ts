@@ -50,8 +50,6 @@ export const requests: typeof english = {
     call: 'Appeler {{alias}}',
     email: 'Écrire à {{alias}}',
     contactFailed: 'Aucune appli n’a pu s’ouvrir. Son contact : {{contact}}',
-    report: 'Signaler {{alias}}',
-    block: 'Bloquer {{alias}}',
   },
   participants: {
     title: 'Participants',
