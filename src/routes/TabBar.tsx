@@ -48,14 +48,14 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
         role="tab"
         aria-selected={isSelected}
         onPress={handlePress}
-        className="min-h-14 flex-1 items-center justify-center gap-0.5"
+        className="min-h-14 min-w-11 shrink grow items-center justify-center gap-0.5"
       >
         <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'idle']} size={25} color={color} />
         <Text
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
-          className={`text-[11px] leading-[14px] ${isSelected ? 'font-bold' : 'font-semibold'}`}
+          className={`text-[11px] leading-[14px] tracking-[-0.2px] ${isSelected ? 'font-bold' : 'font-semibold'}`}
         >
           {t(`shell.tabs.${name}`)}
         </Text>
@@ -76,7 +76,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
         aria-label={t('shell.tabs.create')}
         onPress={handleCreate}
         pressedScale={0.92}
-        className="justify-center px-1.5"
+        className="justify-center px-1"
       >
         <View className="h-11 w-[52px] items-center justify-center rounded-[16px] bg-highlight">
           <Icon name="plus" size={26} color="onHighlight" />

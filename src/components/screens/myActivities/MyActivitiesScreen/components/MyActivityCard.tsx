@@ -50,7 +50,7 @@ export const MyActivityCard = memo(function MyActivityCard({
       <Touchable
         onPress={() => openActivity(activity)}
         pressedScale={0.985}
-        className="flex-row items-center gap-3 py-4 pl-3 pr-3"
+        className="flex-row items-center gap-3 py-4 pl-3 pr-4"
       >
         <DateBlock activity={activity} color={color} />
         <View className="flex-1 gap-1">
@@ -65,7 +65,6 @@ export const MyActivityCard = memo(function MyActivityCard({
           </View>
           <MyActivityBadges activity={activity} participation={participation} now={now} />
         </View>
-        <Icon name="chevron-right" size={20} color="muted" />
       </Touchable>
       {canProposeAgain && (
         <Button
