@@ -14,10 +14,10 @@ import {TEST_LOGINS} from './testLogins';
 /** Older entries are read. */
 const UNREAD_MAX_AGE_MINUTES = 200;
 
-type EntryRow = [minutesAgo: number, content: NotificationContent];
+type InboxSeed = [minutesAgo: number, content: NotificationContent];
 
-function buildEntries(userId: string, rows: EntryRow[], now: Date): SeedDocument[] {
-  return rows.map(([minutesAgo, content], index) => {
+function buildEntries(userId: string, seeds: InboxSeed[], now: Date): SeedDocument[] {
+  return seeds.map(([minutesAgo, content], index) => {
     const createdAt = subMinutes(now, minutesAgo);
     const readAt = minutesAgo > UNREAD_MAX_AGE_MINUTES ? createdAt : null;
     const entry: InboxEntry = {id: `entry-${index}`, ...content, createdAt, readAt};
@@ -35,7 +35,7 @@ export function buildInboxDocuments(activities: ActivitySeed[], now: Date): Seed
   }
 
   const hikers = {groupId: GROUP_IDS.hikers, title: HIKERS_NAME};
-  const camilleRows: EntryRow[] = [
+  const camilleSeeds: InboxSeed[] = [
     [10, describeActivity('seatRequested', ACTIVITY_IDS.sunrise)],
     [95, describeActivity('requestReceived', ACTIVITY_IDS.marathon)],
     [190, describeActivity('requestReceived', ACTIVITY_IDS.sunrise)],
@@ -43,7 +43,7 @@ export function buildInboxDocuments(activities: ActivitySeed[], now: Date): Seed
     [2900, describeActivity('participantLeft', ACTIVITY_IDS.intervals)],
     [4400, describeActivity('requestAccepted', ACTIVITY_IDS.longest)],
   ];
-  const noraRows: EntryRow[] = [
+  const noraSeeds: InboxSeed[] = [
     [8, describeActivity('seatConfirmed', ACTIVITY_IDS.sunrise)],
     [55, describeActivity('requestAccepted', ACTIVITY_IDS.sunrise)],
     [400, {...describeActivity('activityEdited', ACTIVITY_IDS.joined), changedFields: ['date']}],
@@ -53,7 +53,7 @@ export function buildInboxDocuments(activities: ActivitySeed[], now: Date): Seed
     [9000, {kind: 'groupRequestAccepted', ...hikers}],
   ];
   return [
-    ...buildEntries(TEST_LOGINS.camille.uid, camilleRows, now),
-    ...buildEntries(TEST_LOGINS.nora.uid, noraRows, now),
+    ...buildEntries(TEST_LOGINS.camille.uid, camilleSeeds, now),
+    ...buildEntries(TEST_LOGINS.nora.uid, noraSeeds, now),
   ];
 }

@@ -43,12 +43,12 @@ export function setUnwatchedData(
   }
 }
 
-/** Erases the private data of every thread that is neither on screen nor in `keptActivityIds`. */
-export function prunePrivateData(queryClient: QueryClient, keptActivityIds: Set<string>): void {
+/** Erases the private data of every thread that is neither on screen nor in `retainedIds`. */
+export function prunePrivateData(queryClient: QueryClient, retainedIds: Set<string>): void {
   for (const queryName of ['activityDetails', 'participants', 'messages']) {
     queryClient.removeQueries({
       queryKey: [queryName],
-      predicate: (query) => isUnwatched(query) && !keptActivityIds.has(String(query.queryKey[1])),
+      predicate: (query) => isUnwatched(query) && !retainedIds.has(String(query.queryKey[1])),
     });
   }
 }

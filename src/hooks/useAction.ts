@@ -52,7 +52,7 @@ export function useAction<Input = void, Result = void>({
     },
   });
 
-  function start(input: Input): void {
+  function startMutation(input: Input): void {
     if (!isRunning.current) {
       isRunning.current = true;
       mutate(input);
@@ -65,10 +65,10 @@ export function useAction<Input = void, Result = void>({
     }
     if (getConfirmation) {
       void requestConfirmation(getConfirmation(input)).then(
-        (isConfirmed) => isConfirmed && start(input),
+        (isConfirmed) => isConfirmed && startMutation(input),
       );
     } else {
-      start(input);
+      startMutation(input);
     }
   }
 

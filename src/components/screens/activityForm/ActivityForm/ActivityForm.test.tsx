@@ -43,7 +43,7 @@ async function listActivities({firebase, uid}: TestMember) {
   return Promise.all(docs.map(({ref}) => readDocument(`activities/${ref.parent.parent?.id}`)));
 }
 
-async function publish() {
+async function pressPublish() {
   await pressButton('Publish');
   await screen.findByText(/published\.$/);
 }
@@ -69,7 +69,7 @@ test('keeps the wall-clock start when the meeting point is in La Réunion', asyn
   await chooseStart(new Date(new TZDate(`${day}T12:00Z`, 'Europe/Paris').setHours(6, 30)));
   await chooseMeetingPoint('cilaos', /^Cilaos, /);
 
-  await publish();
+  await pressPublish();
 
   const [activity] = await listActivities(member);
   expect(activity?.startAt.toDate()).toEqual(new Date(`${day}T02:30Z`));
@@ -121,7 +121,7 @@ test('saves the training plan as entered', async () => {
   typeText('Effort, Set 1', '1 000');
   typeText('Cool-down', '');
 
-  await publish();
+  await pressPublish();
 
   const [activity] = await listActivities(member);
   expect(activity?.trainingPlan).toEqual({
@@ -144,7 +144,7 @@ test('a retry after a lost response saves the changed title in each occurrence',
   await screen.findByText(/^Your last attempt may have gone through/);
   typeText('Title', 'Second title');
 
-  await publish();
+  await pressPublish();
 
   expect(await listActivities(member)).toMatchObject([
     {title: 'Second title'},
@@ -160,7 +160,7 @@ test('Propose again publishes the next week’s activity without any input', asy
   await pressButton('More options');
   await pressButton(/^Propose again/);
 
-  await publish();
+  await pressPublish();
 
   const activities = await listActivities(organiser);
   expect(activities.find((activity) => activity?.id !== activityId)?.startAt.toDate()).toEqual(
