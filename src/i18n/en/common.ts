@@ -25,6 +25,7 @@ export const common = {
   loadMore: 'Load more',
   linkFailed: 'This link couldn’t be opened.',
   distanceAway: '{{distance}} away',
+  distanceUnder: 'under {{distance}} away',
   states: {
     error: 'That didn’t load',
     offline: 'You’re offline',

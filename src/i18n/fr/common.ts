@@ -27,6 +27,7 @@ export const common: typeof english = {
   loadMore: 'Voir la suite',
   linkFailed: 'Impossible d’ouvrir ce lien.',
   distanceAway: 'à {{distance}}',
+  distanceUnder: 'à moins de {{distance}}',
   states: {
     error: 'Le chargement a échoué',
     offline: 'Tu es hors ligne',

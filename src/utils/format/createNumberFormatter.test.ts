@@ -9,6 +9,7 @@ test('formatDistance uses the decimal separator of the locale', () => {
 });
 
 test.each([
+  [0.02, 'under 1\u00A0km away'],
   [2.43, '2.4\u00A0km away'],
   [38.4, '38\u00A0km away'],
 ])('formatDistanceAway formats %d km as %s', (distanceKm, expected) => {

@@ -4,6 +4,8 @@ import type {TFunction} from 'i18next';
 
 const MINUTES_PER_HOUR = 60;
 const MAX_DURATION_IN_MINUTES = 2 * MINUTES_PER_HOUR;
+/** A meeting area is a 500 m circle, so a shorter distance to it would be false precision. */
+const MIN_EXACT_DISTANCE_KM = 1;
 const MAX_DECIMAL_DISTANCE_KM = 10;
 
 /** The props of the Figure block. */
@@ -17,7 +19,7 @@ export interface NumberFormatter {
   formatNumber: (value: number) => string;
   /** `21.1 km` */
   formatDistance: (distanceKm: number) => string;
-  /** `2.4 km away`, and `38 km away` from 10 km */
+  /** `under 1 km away`, `2.4 km away`, and `38 km away` from 10 km */
   formatDistanceAway: (distanceKm: number) => string;
   /** `70 min`, `2 h`, `4 h 13 min` */
   formatDuration: (durationMin: number) => string;
@@ -73,6 +75,10 @@ export function createNumberFormatter(t: TFunction, locale: Locale): NumberForma
   }
 
   function formatDistanceAway(distanceKm: number): string {
+    if (distanceKm < MIN_EXACT_DISTANCE_KM) {
+      const distance = joinQuantity(getDistanceFigure(MIN_EXACT_DISTANCE_KM));
+      return t('common.distanceUnder', {distance});
+    }
     const roundedKm = distanceKm < MAX_DECIMAL_DISTANCE_KM ? distanceKm : Math.round(distanceKm);
     return t('common.distanceAway', {distance: joinQuantity(getDistanceFigure(roundedKm))});
   }

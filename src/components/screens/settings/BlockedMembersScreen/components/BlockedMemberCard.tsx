@@ -1,7 +1,6 @@
 import type {BlockedUser} from '@sillage/domain/safety/blockedUser';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {Row} from '@/components/blocks/Row/Row';
@@ -30,7 +29,6 @@ export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): Re
   return (
     <Card className="mb-3 py-0.5">
       <Row
-        leading={<Avatar name={alias} />}
         title={alias}
         subtitle={t('settings.blocked.since', {date: formatDatePattern(createdAt, 'PP')})}
         trailing={
