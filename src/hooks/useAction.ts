@@ -1,6 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {Input} from '@/components/blocks/Input/Input';
 import type {ConfirmationOptions} from '@/components/providers/ConfirmationProvider/ConfirmationContext';
 import {useConfirmation} from './useConfirmation';
 import {useOnlineGuard} from './useOnlineGuard';

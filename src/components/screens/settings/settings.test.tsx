@@ -1,4 +1,3 @@
-import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createActivityScenario} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';

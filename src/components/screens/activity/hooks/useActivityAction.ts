@@ -1,6 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {invalidateActivityLists} from '@/cache/activityCache';
-import {Input} from '@/components/blocks/Input/Input';
 import {type Action, type ActionOptions, useAction} from '@/hooks/useAction';
 
 /** A write that changes what the lists of activities show. */
