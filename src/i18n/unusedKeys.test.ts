@@ -17,7 +17,8 @@ function readAppSource(): string {
 /** A key is used if it is a string literal, or matches a template literal such as `errors.${…}`. */
 function findUnusedKeys(dictionary: object, source: string): string[] {
   const templatePatterns = (source.match(/(?<=`)\w+\.[^`\n]*(?=`)/g) ?? []).map(
-    (template) => new RegExp(`^${template.split(TEMPLATE_PLACEHOLDER).map(escapeRegExp).join('\\w+')}$`),
+    (template) =>
+      new RegExp(`^${template.split(TEMPLATE_PLACEHOLDER).map(escapeRegExp).join('\\w+')}$`),
   );
   return Object.keys(flattenObject(dictionary))
     .map((key) => key.replace(PLURAL_SUFFIX, ''))
