@@ -1,5 +1,6 @@
 import {BACKEND_PORTS, HOST, PROJECT_ID} from '@dev/backend/endpoints';
 import {cleanup} from '@testing-library/react-native';
+import {attemptAsync} from 'es-toolkit';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
   connectFirestoreEmulator,
@@ -20,6 +21,9 @@ connectFirestoreEmulator(ownerFirestore, HOST, BACKEND_PORTS.firestore, {mockUse
 const openClients: Firestore[] = [];
 
 async function closeClient(firestore: Firestore) {
+  // The emulator keeps a closed client's queries and runs them again on every write. A read
+  // shares their stream, so once it is answered or refused, their removal has arrived.
+  await attemptAsync(() => getDocFromServer(doc(firestore, 'activities/none')));
   await terminate(firestore);
   await deleteApp(firestore.app);
 }
