@@ -68,7 +68,7 @@ export const activity: typeof english = {
     withdraw: 'Retirer ma demande',
     chat: 'Discussion',
     chatUnread: 'Discussion, messages non lus',
-    carpool: 'Covoiturage',
+    carpool: 'Covoit’',
     leave: 'Quitter',
     requests: 'Demandes',
     requestsWithCount: 'Demandes ({{total}})',

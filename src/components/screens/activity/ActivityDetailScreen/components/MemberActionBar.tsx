@@ -35,16 +35,31 @@ function ChatButton({view: {activity, details, actions}}: {view: ActivityView}):
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hasUnread = useHasUnreadMessages(activity.id, details?.lastMessageAt ?? null);
+  const isCompact = useIsCompact();
   const isPrimary = !actions.canManageRequests;
+  const accessibleName = t(hasUnread ? 'activity.actions.chatUnread' : 'activity.actions.chat');
+  const openChat = (): void => navigation.navigate('ActivityChat', {activityId: activity.id});
 
+  if (isCompact && !isPrimary) {
+    return (
+      <IconButton
+        variant="round"
+        icon="chat-outline"
+        label={accessibleName}
+        hasDot={hasUnread}
+        onPress={openChat}
+        className="h-[52px] w-[52px]"
+      />
+    );
+  }
   return (
     <View className="grow">
       <Button
         variant={isPrimary ? 'primary' : 'secondary'}
         icon={isPrimary ? 'chat-outline' : undefined}
         label={t('activity.actions.chat')}
-        aria-label={t(hasUnread ? 'activity.actions.chatUnread' : 'activity.actions.chat')}
-        onPress={() => navigation.navigate('ActivityChat', {activityId: activity.id})}
+        aria-label={accessibleName}
+        onPress={openChat}
       />
       {hasUnread && (
         <View className="absolute -right-1 -top-1 h-4 w-4 rounded-full border-2 border-card bg-run" />
