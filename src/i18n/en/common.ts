@@ -33,7 +33,7 @@ export const common = {
   capacity: {
     placesLeft_one: '{{count}} place left',
     placesLeft_other: '{{count}} places left',
-    unlimited: 'Open to all',
+    unlimited: 'Unlimited places',
     full: 'Full',
     cancelled: 'Cancelled',
     past: 'Finished',

@@ -12,7 +12,7 @@ const OPEN_ACTIVITY = {
 test.each([
   ['2 places left', {}],
   ['1 place left', {acceptedCount: 3}],
-  ['Open to all', {maxParticipants: null}],
+  ['Unlimited places', {maxParticipants: null}],
   ['Full', {status: 'full', acceptedCount: 4}],
   ['Cancelled', {status: 'cancelled'}],
   ['Finished', {endAt: new Date('2020-01-01')}],

@@ -17,7 +17,8 @@ export function CarpoolScreen({route}: ScreenProps<'Carpool'>): ReactElement {
   useHeader({
     title: t('carpool.title'),
     subtitle:
-      summary && `${summary.title} · ${formatter.formatDay(summary.startAt, summary.timeZone)}`,
+      summary &&
+      `${summary.title} · ${formatter.formatDateTime(summary.startAt, summary.timeZone)}`,
   });
 
   return (
