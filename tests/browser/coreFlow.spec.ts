@@ -35,7 +35,7 @@ test('two new members go from sign-in to their first chat', async ({openApp}) =>
 
   await test.step('the organiser proposes a trail run', async () => {
     await pressButton(organiserPage, 'Propose an activity');
-    await pressButton(organiserPage, 'Trail');
+    await organiserPage.getByRole('radio', {name: 'Trail', exact: true}).click();
     await organiserPage.getByRole('textbox', {name: 'Title', exact: true}).fill(TITLE);
     await chooseAddress(organiserPage, /Choose a meeting point/, COMMUNE, new RegExp(COMMUNE));
     await organiserPage.getByRole('textbox', {name: 'Where exactly?'}).fill(MEETING_LABEL);
