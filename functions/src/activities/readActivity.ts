@@ -2,10 +2,10 @@ import type {Activity, ActivityDetails} from '@sillage/domain/activities/activit
 import type {Precondition, Transaction} from 'firebase-admin/firestore';
 
 import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
-import {findDocument} from '../firestore/transactions';
+import {findDocument, findDocuments} from '../firestore/transactions';
 import {createRefusal} from '../runtime/refusals';
 
-function assertFound<Model>(
+export function assertFound<Model>(
   document: Model,
   activityId: string,
 ): asserts document is NonNullable<Model> {
@@ -38,21 +38,31 @@ export async function findOrganiserId(
   return details?.organiserId ?? null;
 }
 
-/**
- * Refuses anyone but the organiser. Call it before checking anything about another member, so that
- * a known uid cannot be probed.
- */
-export async function getOrganiserDetails(
+/** Check this before anything about another member, so that a known uid cannot be probed. */
+export function assertOrganiser(
+  organiserId: string | null,
+  activityId: string,
+  callerId: string,
+): void {
+  if (organiserId !== callerId) {
+    throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
+  }
+}
+
+export async function getOrganisedDocuments(
   transaction: Transaction,
   activityId: string,
   callerId: string,
-): Promise<ActivityDetails> {
-  const details = await findDocument(transaction, getActivityDetailsRef(activityId));
+): Promise<[Activity, ActivityDetails]> {
+  const [activity, details] = await findDocuments(
+    transaction,
+    getActivitiesRef().doc(activityId),
+    getActivityDetailsRef(activityId),
+  );
+  assertFound(activity, activityId);
   assertFound(details, activityId);
-  if (details.organiserId !== callerId) {
-    throw createRefusal('not_allowed', `The caller does not organise activities/${activityId}`);
-  }
-  return details;
+  assertOrganiser(details.organiserId, activityId, callerId);
+  return [activity, details];
 }
 
 export async function getOrganisedActivity(
@@ -60,9 +70,6 @@ export async function getOrganisedActivity(
   activityId: string,
   callerId: string,
 ): Promise<Activity> {
-  const [activity] = await Promise.all([
-    getActivity(transaction, activityId),
-    getOrganiserDetails(transaction, activityId, callerId),
-  ]);
+  const [activity] = await getOrganisedDocuments(transaction, activityId, callerId);
   return activity;
 }

@@ -23,7 +23,7 @@ import {buildMeetingPoint, buildPublicActivity} from './activityDocuments';
 import {assertChangeable, assertValidStart} from './activityGuards';
 import {buildEditedTimers, getActivityTimersRef} from './activityTimers';
 import {getOpenActivitiesRef} from './freeLimit';
-import {getActivity, getOrganiserDetails} from './readActivity';
+import {getOrganisedDocuments} from './readActivity';
 import {resolvePublicArea} from './resolvePublicArea';
 
 function assertNoRepeat({repeatActivityIds}: ActivityInput): void {
@@ -70,10 +70,7 @@ export async function updateActivity(
 
   await runTransaction(async (transaction) => {
     const now = clock.getNow();
-    const [previous, details] = await Promise.all([
-      getActivity(transaction, activityId),
-      getOrganiserDetails(transaction, activityId, caller.uid),
-    ]);
+    const [previous, details] = await getOrganisedDocuments(transaction, activityId, caller.uid);
     const next = buildPublicActivity(input, area, {
       ...previous,
       visibility: (previous.groupId === null ? null : input.visibility) ?? previous.visibility,

@@ -4,10 +4,9 @@ import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {getActivity} from '../activities/readActivity';
-import {getCarpoolOffersRef} from '../firestore/references';
-import {findDocument} from '../firestore/transactions';
-import {findParticipation} from '../participations/readParticipation';
+import {assertFound} from '../activities/readActivity';
+import {getActivitiesRef, getCarpoolOffersRef, getParticipationsRef} from '../firestore/references';
+import {findDocuments} from '../firestore/transactions';
 import {createRefusal} from '../runtime/refusals';
 import {readCarpool} from './carpoolEffects';
 
@@ -25,12 +24,16 @@ export async function readCarpoolContext(
   callerId: string,
   {activityId, offerId}: {activityId: string; offerId: string},
 ): Promise<CarpoolContext> {
-  const [activity, participation, offer, carpool] = await Promise.all([
-    getActivity(transaction, activityId),
-    findParticipation(transaction, activityId, callerId),
-    findDocument(transaction, getCarpoolOffersRef(activityId).doc(offerId)),
+  const [[activity, participation, offer], carpool] = await Promise.all([
+    findDocuments(
+      transaction,
+      getActivitiesRef().doc(activityId),
+      getParticipationsRef(activityId).doc(callerId),
+      getCarpoolOffersRef(activityId).doc(offerId),
+    ),
     readCarpool(transaction, activityId),
   ]);
+  assertFound(activity, activityId);
   if (!participation || !isAccepted(participation)) {
     throw createRefusal('not_allowed', `The caller is not accepted in activities/${activityId}`);
   }

@@ -16,3 +16,14 @@ export async function findDocument<Model>(
   const snapshot = await transaction.get(reference);
   return snapshot.data() ?? null;
 }
+
+/** Reads several documents in one request. */
+export async function findDocuments<Models extends unknown[]>(
+  transaction: Transaction,
+  ...references: {[Index in keyof Models]: DocumentReference<Models[Index]>}
+): Promise<{[Index in keyof Models]: Models[Index] | null}> {
+  const snapshots = await transaction.getAll(...references);
+  return snapshots.map((snapshot) => snapshot.data() ?? null) as {
+    [Index in keyof Models]: Models[Index] | null;
+  };
+}
