@@ -28,7 +28,9 @@ export function StateMessage({
   isInline = false,
 }: StateMessageProps & {illustration: ReactNode}): ReactElement {
   const content = (
-    <View className="w-full max-w-[400px] items-center gap-5 self-center px-6 py-8">
+    <View
+      className={`w-full max-w-[400px] items-center gap-5 self-center px-6 ${illustration ? 'py-8' : 'py-4'}`}
+    >
       {illustration}
       <View className="items-center gap-2 px-2">
         <Text role="heading" variant="heading" className="max-w-[290px] text-center">
