@@ -5,7 +5,12 @@ const OFFLINE_KEY = 'test.isOffline';
 /** Chromium reports offline on a host with loopback only, although the emulators are reachable. */
 export async function overrideOnlineState(context: BrowserContext): Promise<void> {
   await context.addInitScript((key) => {
-    Object.defineProperty(navigator, 'onLine', {get: () => sessionStorage.getItem(key) !== 'true'});
+    Object.defineProperty(navigator, 'onLine', {
+      // A method: tsx would wrap an arrow function in a helper that the page lacks.
+      get() {
+        return sessionStorage.getItem(key) !== 'true';
+      },
+    });
   }, OFFLINE_KEY);
 }
 
