@@ -72,6 +72,7 @@ test('empties the block list when its last member is unblocked', async () => {
   await screen.findByText('Unblock Hugo?');
   await userEvent.press(screen.getByLabelText('Unblock'));
 
+  await screen.findByText('You unblocked Hugo.');
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
 

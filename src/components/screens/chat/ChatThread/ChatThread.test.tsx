@@ -113,6 +113,7 @@ test('hides the messages of a member blocked through the screen reader action', 
   await pressButton('Block Camille');
   await pressButton('Block');
 
+  await screen.findByText('You blocked Camille.');
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
 
