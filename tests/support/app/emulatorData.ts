@@ -12,7 +12,7 @@ import {
   setDoc,
   terminate,
 } from 'firebase/firestore';
-import {abortRequests} from './nodeNetworking';
+import {stopBackgroundWork} from './nodeNetworking';
 
 const ownerFirestore = getFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'));
 // The emulator lets this token bypass the security rules.
@@ -34,7 +34,7 @@ afterEach(async () => {
 });
 afterAll(async () => {
   await closeClient(ownerFirestore);
-  abortRequests();
+  stopBackgroundWork();
 });
 
 export function closeAfterTest(firestore: Firestore) {

@@ -15,15 +15,20 @@ globalThis.fetch = (input, init) => {
 
 Object.assign(globalThis, {XMLHttpRequest: FetchXmlHttpRequest});
 
-// A terminated client leaves a 45-second timer, which would keep Jest from exiting.
+const timers: NodeJS.Timeout[] = [];
 globalThis.setTimeout = new Proxy(setTimeout, {
   apply(target, receiver, args) {
     const timer: NodeJS.Timeout = Reflect.apply(target, receiver, args);
+    timers.push(timer);
     return timer.unref();
   },
 });
 
-/** Ends the long polls that terminated clients sometimes leave open. */
-export function abortRequests() {
+/**
+ * Terminated clients leave long polls and timers, which would keep Jest from exiting or fire
+ * during the worker's next test file.
+ */
+export function stopBackgroundWork() {
   requestController.abort();
+  timers.forEach(clearTimeout);
 }
