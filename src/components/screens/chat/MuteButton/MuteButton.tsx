@@ -12,7 +12,8 @@ export function MuteButton({threadId}: {threadId: string}): ReactElement {
   const {chatService} = useDependencies();
   const userId = useUserId();
   const toast = useToast();
-  const isMuted = useThreadState(threadId)?.isMuted ?? false;
+  const threadState = useThreadState(threadId);
+  const isMuted = threadState?.isMuted ?? false;
   const muting = useAction({
     perform: (shouldMute: boolean) => chatService.setThreadMuted(userId, threadId, shouldMute),
     onSuccess: (_result, shouldMute) =>
@@ -24,6 +25,7 @@ export function MuteButton({threadId}: {threadId: string}): ReactElement {
       icon={isMuted ? 'bell-off-outline' : 'bell-outline'}
       label={t(isMuted ? 'chat.mute.unmute' : 'chat.mute.mute')}
       isBusy={muting.isPending}
+      isDisabled={threadState === undefined}
       onPress={() => muting.run(!isMuted)}
     />
   );
