@@ -8,13 +8,19 @@ import {
   doc,
   type Firestore,
   getDocFromServer,
-  getFirestore,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   setDoc,
   terminate,
 } from 'firebase/firestore';
 import {stopBackgroundWork} from './nodeNetworking';
 
-const ownerFirestore = getFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'));
+const ownerFirestore = initializeFirestore(initializeApp({projectId: PROJECT_ID}, 'owner'), {
+  // During a write, the emulator can date a document's absence later than its creation. A cached
+  // absence would then hide the document from every later read.
+  localCache: memoryLocalCache({garbageCollector: memoryEagerGarbageCollector()}),
+});
 // The emulator lets this token bypass the security rules.
 connectFirestoreEmulator(ownerFirestore, HOST, BACKEND_PORTS.firestore, {mockUserToken: 'owner'});
 
