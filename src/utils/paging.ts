@@ -1,13 +1,15 @@
+import type {Cursor, Page} from '@sillage/domain/page';
 import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
-import type {Cursor, Page} from '@/types/Page';
 
-/** The `useInfiniteQuery` options for a service that returns Pages. */
+/** The `useInfiniteQuery` options for a list ordered by date. */
 export const PAGING_OPTIONS = {
   initialPageParam: null as Cursor | null,
-  getNextPageParam: ({nextCursor}: {nextCursor: Cursor | null}): Cursor | null => nextCursor,
+  getNextPageParam: ({nextCursor}: Page<unknown>): Cursor | null => nextCursor,
 };
 
-export function listPageItems<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
+export function listPageItems<Item, PageCursor = Cursor>({
+  pages,
+}: InfiniteData<Page<Item, PageCursor>>): Item[] {
   return pages.flatMap(({items}) => items);
 }
 

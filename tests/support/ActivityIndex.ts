@@ -1,13 +1,14 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {ActivityQuery} from '@sillage/domain/discover/activitySearch';
-import type {ActivityCursor, ReadBatch} from '@sillage/domain/discover/paging';
+import type {ReadBatch} from '@sillage/domain/discover/paging';
+import type {Cursor} from '@sillage/domain/page';
 
 /** The order of Discover's query. */
 export function compareByStart(left: Activity, right: Activity): number {
   return left.startAt.getTime() - right.startAt.getTime() || (left.id < right.id ? -1 : 1);
 }
 
-function isAfterCursor({startAt, id}: Activity, cursor: ActivityCursor): boolean {
+function isAfterCursor({startAt, id}: Activity, cursor: Cursor): boolean {
   const timeMs = startAt.getTime();
   return timeMs > cursor.timeMs || (timeMs === cursor.timeMs && id > cursor.id);
 }

@@ -1,13 +1,9 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {ActivitySearch} from '@sillage/domain/discover/activitySearch';
-import {
-  type ActivityCursor,
-  LIST_PAGING,
-  readActivityPage,
-  type ReadBatch,
-} from '@sillage/domain/discover/paging';
+import {LIST_PAGING, readActivityPage, type ReadBatch} from '@sillage/domain/discover/paging';
 import {getAreaKeys} from '@sillage/domain/geo/areaKeys';
 import type {Point} from '@sillage/domain/geo/point';
+import type {Cursor} from '@sillage/domain/page';
 
 import {ANNECY, buildActivity} from './documentFactories';
 
@@ -34,7 +30,7 @@ export function buildActivityAt(
 /** The ids that the list shows once it is scrolled to its end. */
 export async function readAllIds(readBatch: ReadBatch, search: ActivitySearch, now: Date) {
   const ids: string[] = [];
-  let cursor: ActivityCursor | null = null;
+  let cursor: Cursor | null = null;
   do {
     const page = await readActivityPage(readBatch, {search, now, cursor, policy: LIST_PAGING});
     ids.push(...page.items.map(({id}) => id));

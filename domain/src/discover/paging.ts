@@ -1,6 +1,7 @@
 import {clamp} from 'es-toolkit';
 
 import type {Activity} from '../activities/activity';
+import {createCursor, type Cursor, type Page} from '../page';
 import {
   type ActivityQuery,
   type ActivitySearch,
@@ -8,21 +9,12 @@ import {
   matchesSearch,
 } from './activitySearch';
 
-export interface ActivityCursor {
-  timeMs: number;
-  id: string;
-}
-
-export interface ActivityPage {
-  items: Activity[];
-  /** Null once the query has no more results. */
-  nextCursor: ActivityCursor | null;
-}
+export type ActivityPage = Page<Activity>;
 
 /** Reads up to `limit` results of `query` after `cursor`, ordered by `startAt`, then by id. */
 export type ReadBatch = (
   query: ActivityQuery,
-  cursor: ActivityCursor | null,
+  cursor: Cursor | null,
   limit: number,
 ) => Promise<Activity[]>;
 
@@ -54,13 +46,13 @@ export const MAP_PAGING: PagingPolicy = {
 export interface PageRequest {
   search: ActivitySearch;
   now: Date;
-  cursor: ActivityCursor | null;
+  cursor: Cursor | null;
   policy: PagingPolicy;
 }
 
-function getCursorAfter(activities: Activity[]): ActivityCursor | null {
+function getCursorAfter(activities: Activity[]): Cursor | null {
   const last = activities.at(-1);
-  return last ? {timeMs: last.startAt.getTime(), id: last.id} : null;
+  return last ? createCursor(last.startAt, last.id) : null;
 }
 
 /** Sizes a batch for the missing matches, at the match rate observed so far. */

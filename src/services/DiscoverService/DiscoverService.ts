@@ -2,11 +2,11 @@ import {type Activity, activitySchema} from '@sillage/domain/activities/activity
 import {type ActivityCounts, readActivityCounts} from '@sillage/domain/discover/activityCounts';
 import type {ActivityQuery} from '@sillage/domain/discover/activitySearch';
 import {
-  type ActivityCursor,
   type ActivityPage,
   type PageRequest,
   readActivityPage,
 } from '@sillage/domain/discover/paging';
+import type {Cursor} from '@sillage/domain/page';
 import {compact} from 'es-toolkit';
 import {
   collection,
@@ -16,10 +16,10 @@ import {
   orderBy,
   query,
   type Query,
-  startAfter,
   where,
 } from 'firebase/firestore';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+import {startAfterCursor} from '../FirebaseClient/pages';
 import {fetchDocuments} from '../FirebaseClient/snapshots';
 
 export class DiscoverService {
@@ -38,13 +38,13 @@ export class DiscoverService {
 
   fetchBatch(
     activityQuery: ActivityQuery,
-    cursor: ActivityCursor | null,
+    cursor: Cursor | null,
     batchSize: number,
   ): Promise<Activity[]> {
     const batchQuery = query(
       this.buildQuery(activityQuery),
       orderBy(documentId()),
-      ...(cursor ? [startAfter(new Date(cursor.timeMs), cursor.id)] : []),
+      ...startAfterCursor(cursor),
       limit(batchSize),
     );
     return fetchDocuments(batchQuery, activitySchema);

@@ -6,6 +6,7 @@ import {
   groupMemberSchema,
   groupSchema,
 } from '@sillage/domain/groups/group';
+import {createCursor, type Cursor, type Page} from '@sillage/domain/page';
 import {
   collection,
   collectionGroup,
@@ -21,6 +22,7 @@ import {
 } from 'firebase/firestore';
 import type {Observer, Unsubscribe} from '@/types/Observer';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+import {createPage, startAfterCursor} from '../FirebaseClient/pages';
 import {
   fetchDocument,
   fetchDocuments,
@@ -32,6 +34,7 @@ export const GROUP_PAGE_SIZE = 30;
 const OWN_MEMBERSHIP_MAX_COUNT = 100;
 
 export type GroupFilter = {areaKeys: string[]} | {searchKey: string};
+export type GroupCursor = Pick<Group, 'memberCount' | 'id'>;
 type MemberPayload = CallablePayload<'acceptGroupMember'>;
 
 interface OutingFilter {
@@ -41,7 +44,6 @@ interface OutingFilter {
   from: Date;
 }
 
-/** Each paged method takes the last item of the previous page, or null for the first page. */
 export class GroupService {
   constructor(private readonly firebase: FirebaseClient) {}
 
@@ -54,8 +56,11 @@ export class GroupService {
   }
 
   /** Largest first. */
-  fetchGroups(filter: GroupFilter, lastGroup: Group | null): Promise<Group[]> {
-    return fetchDocuments(
+  async fetchGroups(
+    filter: GroupFilter,
+    cursor: GroupCursor | null,
+  ): Promise<Page<Group, GroupCursor>> {
+    const groups = await fetchDocuments(
       query(
         collection(this.firebase.firestore, 'groups'),
         'searchKey' in filter
@@ -63,29 +68,33 @@ export class GroupService {
           : where('areaKeys', 'array-contains-any', filter.areaKeys),
         orderBy('memberCount', 'desc'),
         orderBy(documentId(), 'desc'),
-        ...(lastGroup ? [startAfter(lastGroup.memberCount, lastGroup.id)] : []),
+        ...(cursor ? [startAfter(cursor.memberCount, cursor.id)] : []),
         limit(GROUP_PAGE_SIZE),
       ),
       groupSchema,
     );
+    return createPage(groups, GROUP_PAGE_SIZE, ({memberCount, id}) => ({memberCount, id}));
   }
 
   /** Soonest first. */
-  fetchOutings(
+  async fetchOutings(
     {groupId, isMember, from}: OutingFilter,
-    lastOuting: Activity | null,
-  ): Promise<Activity[]> {
-    return fetchDocuments(
+    cursor: Cursor | null,
+  ): Promise<Page<Activity>> {
+    const outings = await fetchDocuments(
       query(
         collection(this.firebase.firestore, 'activities'),
         where('groupId', '==', groupId),
         ...(isMember ? [] : [where('isListed', '==', true)]),
         orderBy('startAt'),
         orderBy(documentId()),
-        lastOuting ? startAfter(lastOuting.startAt, lastOuting.id) : startAt(from),
+        ...(cursor ? startAfterCursor(cursor) : [startAt(from)]),
         limit(GROUP_PAGE_SIZE),
       ),
       activitySchema,
+    );
+    return createPage(outings, GROUP_PAGE_SIZE, (outing) =>
+      createCursor(outing.startAt, outing.id),
     );
   }
 
@@ -114,17 +123,17 @@ export class GroupService {
   }
 
   /** Longest-standing first. */
-  fetchMembers(groupId: string, lastMember: GroupMember | null): Promise<GroupMember[]> {
-    return fetchDocuments(
-      query(
-        this.createMembersQuery(groupId, 'active'),
-        ...(lastMember ? [startAfter(lastMember.joinedAt, lastMember.userId)] : []),
-      ),
+  async fetchMembers(groupId: string, cursor: Cursor | null): Promise<Page<GroupMember>> {
+    const members = await fetchDocuments(
+      query(this.createMembersQuery(groupId, 'active'), ...startAfterCursor(cursor)),
       groupMemberSchema,
+    );
+    return createPage(members, GROUP_PAGE_SIZE, ({joinedAt, userId}) =>
+      createCursor(joinedAt, userId),
     );
   }
 
-  /** The page of oldest requests. Answering one lets the next in. */
+  /** The oldest GROUP_PAGE_SIZE requests. Each answered request is replaced by the next. */
   watchRequests(groupId: string, observer: Observer<GroupMember[]>): Unsubscribe {
     return watchDocuments(this.createMembersQuery(groupId, 'pending'), groupMemberSchema, observer);
   }

@@ -1,13 +1,14 @@
 import {type Activity, activitySchema} from '@sillage/domain/activities/activity';
+import {createCursor, type Cursor, type Page} from '@sillage/domain/page';
 import {
   type Participation,
   participationSchema,
 } from '@sillage/domain/participations/participation';
 import {compact} from 'es-toolkit';
 import {collectionGroup, doc, limit, orderBy, query, startAfter, where} from 'firebase/firestore';
-import type {Cursor, Page} from '@/types/Page';
 import {getErrorReason} from '@/utils/errors/readError';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+import {createPage, startAfterCursor} from '../FirebaseClient/pages';
 import {fetchDocument, fetchDocuments} from '../FirebaseClient/snapshots';
 
 const PAGE_SIZE = 20;
@@ -49,16 +50,15 @@ export class MyActivitiesService {
       where('status', '==', status),
       orderBy('endAt', direction),
       orderBy('activityId', direction),
-      cursor ? startAfter(new Date(cursor.timeMs), cursor.id) : startAfter(now),
+      ...(cursor ? startAfterCursor(cursor) : [startAfter(now)]),
       limit(PAGE_SIZE),
     );
     const participations = await fetchDocuments(pageQuery, participationSchema);
     const items = await Promise.all(participations.map((row) => this.joinActivity(row)));
-    const last = participations[PAGE_SIZE - 1];
-    return {
-      items: compact(items),
-      nextCursor: last ? {timeMs: last.endAt.getTime(), id: last.activityId} : null,
-    };
+    const {nextCursor} = createPage(participations, PAGE_SIZE, ({endAt, activityId}) =>
+      createCursor(endAt, activityId),
+    );
+    return {items: compact(items), nextCursor};
   }
 
   /** One read per activity: a query by ids would fail whole on one that is no longer readable. */

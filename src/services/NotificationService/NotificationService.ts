@@ -1,5 +1,6 @@
 import {type InboxEntry, inboxEntrySchema} from '@sillage/domain/notifications/notification';
 import {formatPushId, type PushToken} from '@sillage/domain/notifications/pushToken';
+import {createCursor, type Cursor, type Page} from '@sillage/domain/page';
 import {attemptAsync, withTimeout} from 'es-toolkit';
 import {
   collection,
@@ -11,13 +12,12 @@ import {
   query,
   type Query,
   serverTimestamp,
-  startAfter,
   writeBatch,
 } from 'firebase/firestore';
 import type {PushReceiver} from '@/adapters/push/PushReceiver';
 import type {Observer, Unsubscribe} from '@/types/Observer';
-import type {Cursor, Page} from '@/types/Page';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
+import {createPage, startAfterCursor} from '../FirebaseClient/pages';
 import {fetchDocuments, watchDocuments} from '../FirebaseClient/snapshots';
 
 const PAGE_SIZE = 20;
@@ -30,11 +30,13 @@ export class NotificationService {
   ) {}
 
   async fetchInboxPage(userId: string, cursor: Cursor | null): Promise<Page<InboxEntry>> {
-    const start = cursor ? [startAfter(new Date(cursor.timeMs), cursor.id)] : [];
-    const pageQuery = query(this.queryNewestFirst(userId), ...start, limit(PAGE_SIZE));
+    const pageQuery = query(
+      this.queryNewestFirst(userId),
+      ...startAfterCursor(cursor),
+      limit(PAGE_SIZE),
+    );
     const items = await fetchDocuments(pageQuery, inboxEntrySchema);
-    const last = items[PAGE_SIZE - 1];
-    return {items, nextCursor: last ? {timeMs: last.createdAt.getTime(), id: last.id} : null};
+    return createPage(items, PAGE_SIZE, ({createdAt, id}) => createCursor(createdAt, id));
   }
 
   watchLatestEntry(userId: string, observer: Observer<InboxEntry | null>): Unsubscribe {

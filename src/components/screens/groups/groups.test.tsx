@@ -149,8 +149,8 @@ test('pages members who joined at the same instant without loss or repetition', 
   const groupService = new GroupService(admin.firebase);
 
   const firstPage = await groupService.fetchMembers(groupId, null);
-  const secondPage = await groupService.fetchMembers(groupId, firstPage.at(-1) ?? null);
+  const secondPage = await groupService.fetchMembers(groupId, firstPage.nextCursor);
 
-  const userIds = new Set([...firstPage, ...secondPage].map(({userId}) => userId));
-  expect([firstPage.length, secondPage.length, userIds.size]).toEqual([30, 5, 35]);
+  const userIds = new Set([...firstPage.items, ...secondPage.items].map(({userId}) => userId));
+  expect([firstPage.items.length, secondPage.items.length, userIds.size]).toEqual([30, 5, 35]);
 });

@@ -1,9 +1,9 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {Group, GroupMember} from '@sillage/domain/groups/group';
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {getGroupMembersKey} from '@/cache/queryKeys';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useGroupPages} from '../../hooks/useGroupPages';
+import {listPageItems, PAGING_OPTIONS} from '@/utils/paging';
 import type {GroupSegment} from '../groupSegment';
 
 export type GroupListItem = Activity | GroupMember;
@@ -18,16 +18,22 @@ export function useSegmentList(
   const isMember = membership?.status === 'active';
   const areMembersShown = segment === 'members' && isMember;
 
-  const outings = useGroupPages<Activity>({
+  const outings = useInfiniteQuery({
+    ...PAGING_OPTIONS,
     queryKey: ['groupOutings', groupId, isMember],
-    fetchPage: (lastOuting) =>
-      groupService.fetchOutings({groupId, isMember, from: clock.getNow()}, lastOuting),
-    isEnabled: segment === 'outings' && membership !== undefined,
+    queryFn: ({pageParam: cursor}) =>
+      groupService.fetchOutings({groupId, isMember, from: clock.getNow()}, cursor),
+    select: listPageItems<Activity>,
+    staleTime: 0,
+    enabled: segment === 'outings' && membership !== undefined,
   });
-  const members = useGroupPages<GroupMember>({
+  const members = useInfiniteQuery({
+    ...PAGING_OPTIONS,
     queryKey: getGroupMembersKey(groupId),
-    fetchPage: (lastMember) => groupService.fetchMembers(groupId, lastMember),
-    isEnabled: areMembersShown,
+    queryFn: ({pageParam: cursor}) => groupService.fetchMembers(groupId, cursor),
+    select: listPageItems<GroupMember>,
+    staleTime: 0,
+    enabled: areMembersShown,
   });
 
   if (segment === 'outings') {

@@ -2,11 +2,11 @@ import {FRANCE_AREA_KEY, getCircleAreaKeys} from '@sillage/domain/geo/areaKeys';
 import {getDistanceKm, type Point} from '@sillage/domain/geo/point';
 import type {Group} from '@sillage/domain/groups/group';
 import {type GroupSearch, matchesGroupSearch} from '@sillage/domain/groups/groupSearch';
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useDependencies} from '@/hooks/useDependencies';
-import {GROUP_PAGE_SIZE} from '@/services/GroupService/GroupService';
+import {GROUP_PAGE_SIZE, type GroupCursor} from '@/services/GroupService/GroupService';
+import {listPageItems} from '@/utils/paging';
 import {GROUP_LIST_NAME} from '../../groupCache';
-import {useGroupPages} from '../../hooks/useGroupPages';
 
 const NEARBY_RADIUS_KM = 50;
 
@@ -24,9 +24,13 @@ export function useGroupResults(search: GroupSearch | null, point: Point | null)
   const filter = search
     ? {searchKey: search.queryKey}
     : {areaKeys: point ? getCircleAreaKeys(point, NEARBY_RADIUS_KM) : [FRANCE_AREA_KEY]};
-  const query = useGroupPages<Group>({
+  const query = useInfiniteQuery({
     queryKey: [GROUP_LIST_NAME, filter],
-    fetchPage: (lastGroup) => groupService.fetchGroups(filter, lastGroup),
+    queryFn: ({pageParam: cursor}) => groupService.fetchGroups(filter, cursor),
+    initialPageParam: null as GroupCursor | null,
+    getNextPageParam: ({nextCursor}) => nextCursor,
+    select: listPageItems<Group, GroupCursor>,
+    staleTime: 0,
   });
 
   function isMatch(group: Group): boolean {

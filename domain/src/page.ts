@@ -4,8 +4,12 @@ export interface Cursor {
   id: string;
 }
 
-export interface Page<Item> {
+export interface Page<Item, PageCursor = Cursor> {
   items: Item[];
   /** Null on the last page. */
-  nextCursor: Cursor | null;
+  nextCursor: PageCursor | null;
+}
+
+export function createCursor(date: Date, id: string): Cursor {
+  return {timeMs: date.getTime(), id};
 }
