@@ -8,6 +8,7 @@ import {type AppStoreSettings, AppStoreVerifier} from './AppStoreVerifier';
 const BUNDLE_ID = 'org.example.sillage';
 const EXPIRES_AT = new Date('2027-04-01T09:00:00Z');
 const NOT_FOUND = {status: 404, body: {errorCode: 4040010}};
+const UNAUTHORISED = {status: 401, body: undefined};
 const {publicKey, privateKey} = createSigningKeys('ES256');
 
 function buildReply({status = 1, transaction = {}, renewal = {}} = {}) {
@@ -94,11 +95,21 @@ test.each([
   expect(await verifyWith([url])).toBeNull();
 });
 
-test('tries the sandbox when production does not know the transaction', async () => {
-  const production = await startStoreServer(NOT_FOUND);
+test.each([
+  ['does not know the transaction', NOT_FOUND],
+  ['answers 401 for an unreleased app', UNAUTHORISED],
+])('tries the sandbox when production %s', async (_name, reply) => {
+  const production = await startStoreServer(reply);
   const sandbox = await startStoreServer(buildReply());
 
   expect(await verifyWith([production.url, sandbox.url])).toMatchObject({state: 'active'});
+});
+
+test('rejects when production answers 401 and the sandbox does not know the transaction', async () => {
+  const production = await startStoreServer(UNAUTHORISED);
+  const sandbox = await startStoreServer(NOT_FOUND);
+
+  await expect(verifyWith([production.url, sandbox.url])).rejects.toThrow('HTTP 401');
 });
 
 test.each([

@@ -19,6 +19,7 @@ export interface AppStoreSettings {
   timeoutMs: number;
 }
 
+const OPERATION_NAME = 'Get All Subscription Statuses';
 const STATUS = {active: 1, gracePeriod: 4};
 const TOKEN_LIFETIME_MINUTES = 5;
 /** InvalidTransactionIdError, OriginalTransactionIdNotFoundError, TransactionIdNotFoundError. */
@@ -70,13 +71,21 @@ export class AppStoreVerifier implements ReceiptVerifier {
 
   async verifyReceipt({receipt}: Receipt): Promise<VerifiedPurchase | null> {
     const headers = {authorization: `Bearer ${await this.createToken()}`};
+    let unauthorisedResponse: StoreResponse | undefined;
     for (const baseUrl of this.settings.baseUrls) {
       const url = `${baseUrl}/inApps/v1/subscriptions/${encodeURIComponent(receipt)}`;
       const response = await requestStore(url, {headers}, this.settings.timeoutMs);
-      if (!isUnknownTransaction(response)) {
-        assertSuccess(response, 'Get All Subscription Statuses');
+      // Production answers 401 until the app's first release, and so during its first review.
+      if (response.status === 401) {
+        unauthorisedResponse = response;
+      } else if (!isUnknownTransaction(response)) {
+        assertSuccess(response, OPERATION_NAME);
         return this.findPremiumPurchase(response);
       }
+    }
+    // The transaction may exist in the environment that rejected the token.
+    if (unauthorisedResponse) {
+      assertSuccess(unauthorisedResponse, OPERATION_NAME);
     }
     return null;
   }
