@@ -27,3 +27,11 @@ test('names a missing setting', () => {
     'google.clientEmail',
   );
 });
+
+test('rejects malformed JSON without quoting it', () => {
+  const credentials = '{"apple": {"privateKey": MIGTAgEAMBMG}}';
+
+  expect(() => createStoreReceiptVerifier(credentials, new TestClock())).toThrow(
+    new Error('STORE_CREDENTIALS is not valid JSON'),
+  );
+});

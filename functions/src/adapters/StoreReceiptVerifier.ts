@@ -1,5 +1,6 @@
 import type {Clock} from '@sillage/domain/clock';
 import type {Receipt} from '@sillage/domain/premium/subscription';
+import {attempt} from 'es-toolkit';
 import {z} from 'zod';
 
 import {AppStoreVerifier} from './AppStoreVerifier';
@@ -9,10 +10,7 @@ import type {ReceiptVerifier, VerifiedPurchase} from './ReceiptVerifier';
 const TIMEOUT_MS = 8000;
 
 /** App Review buys in the sandbox while it runs the production build. */
-const APP_STORE_URLS = [
-  'https://api.storekit.itunes.apple.com',
-  'https://api.storekit-sandbox.itunes.apple.com',
-];
+const APP_STORE_URLS = ['https://api.storekit.apple.com', 'https://api.storekit-sandbox.apple.com'];
 const GOOGLE_PLAY_URLS = {
   baseUrl: 'https://androidpublisher.googleapis.com',
   tokenUrl: 'https://oauth2.googleapis.com/token',
@@ -51,12 +49,21 @@ export class StoreReceiptVerifier implements ReceiptVerifier {
   }
 }
 
-export function createStoreReceiptVerifier(credentialsJson: string, clock: Clock): ReceiptVerifier {
-  const result = credentialsSchema.safeParse(JSON.parse(credentialsJson));
+function parseCredentials(credentialsJson: string): z.infer<typeof credentialsSchema> {
+  const [syntaxError, credentials] = attempt((): unknown => JSON.parse(credentialsJson));
+  // A SyntaxError quotes part of its input, which holds private keys.
+  if (syntaxError) {
+    throw new Error('STORE_CREDENTIALS is not valid JSON');
+  }
+  const result = credentialsSchema.safeParse(credentials);
   if (!result.success) {
     throw new Error(`STORE_CREDENTIALS is invalid:\n${z.prettifyError(result.error)}`);
   }
-  const {apple, google} = result.data;
+  return result.data;
+}
+
+export function createStoreReceiptVerifier(credentialsJson: string, clock: Clock): ReceiptVerifier {
+  const {apple, google} = parseCredentials(credentialsJson);
   const timeoutMs = TIMEOUT_MS;
   return new StoreReceiptVerifier({
     apple: apple && new AppStoreVerifier({...apple, baseUrls: APP_STORE_URLS, timeoutMs}, clock),
