@@ -99,6 +99,19 @@ test.each([
   expect(await verify()).toMatchObject({state});
 });
 
+test.each([
+  ['userInitiatedCancellation', 'active'],
+  ['replacementCancellation', 'expired'],
+])('maps a purchase with %s to %s', async (cause, state) => {
+  const reply = buildReply({
+    subscriptionState: 'SUBSCRIPTION_STATE_CANCELED',
+    canceledStateContext: {[cause]: {}},
+  });
+  const {verify} = await startStore([TOKEN_REPLY, reply]);
+
+  expect(await verify()).toMatchObject({state});
+});
+
 test('acknowledges a new purchase', async () => {
   const acknowledgement = {status: 204, body: undefined};
   const store = await startStore([TOKEN_REPLY, buildReply(UNACKNOWLEDGED), acknowledgement]);

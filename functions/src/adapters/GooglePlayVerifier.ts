@@ -34,9 +34,20 @@ const tokenResponseSchema = z.object({access_token: z.string(), expires_in: z.nu
 const subscriptionPurchaseSchema = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
+  canceledStateContext: z.object({replacementCancellation: z.object({}).optional()}).optional(),
   /** `expiryTime` is missing while the first payment is pending. */
   lineItems: z.array(z.object({productId: z.string(), expiryTime: z.iso.datetime().optional()})),
 });
+
+/** A replaced purchase grants nothing: its remaining time moves to the new purchase token. */
+function getState({
+  subscriptionState,
+  canceledStateContext,
+}: z.infer<typeof subscriptionPurchaseSchema>): VerifiedPurchase['state'] {
+  return canceledStateContext?.replacementCancellation
+    ? 'expired'
+    : (STATES[subscriptionState] ?? 'expired');
+}
 
 /** Calls purchases.subscriptionsv2.get of the Google Play Developer API. */
 export class GooglePlayVerifier implements ReceiptVerifier {
@@ -60,7 +71,7 @@ export class GooglePlayVerifier implements ReceiptVerifier {
     if (!lineItem?.expiryTime) {
       return null;
     }
-    const state = STATES[purchase.subscriptionState] ?? 'expired';
+    const state = getState(purchase);
     if (state !== 'expired' && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       await this.acknowledgePurchase(purchaseToken);
     }
