@@ -16,7 +16,7 @@ import {getCollection} from '../firestore/references';
 const purchaseSchema = subscriptionSchema.extend({
   id: z.string(),
   receipt: receiptSchema.shape.receipt,
-  /** Null once the store can no longer revive the purchase. */
+  /** Null once the store can no longer reactivate the purchase. */
   refreshAt: storedDateSchema.nullable(),
 });
 export type Purchase = z.infer<typeof purchaseSchema>;

@@ -1,3 +1,4 @@
+import type {Receipt} from '@sillage/domain/premium/subscription';
 import {dependencies, setUpBackend} from '@tests/support/backend';
 import {buildReceipt, getEntitlement, PURCHASE_EXPIRES_AT} from '@tests/support/premiumFixtures';
 import {storeMember} from '@tests/support/storedFixtures';
@@ -14,9 +15,9 @@ const BEFORE_EXPIRY = subHours(PURCHASE_EXPIRES_AT, 1);
 const AFTER_EXPIRY = addHours(PURCHASE_EXPIRES_AT, 1);
 const RENEWED_UNTIL = addDays(PURCHASE_EXPIRES_AT, 30);
 
-async function storeSubscriber() {
+async function storeSubscriber(store: Receipt['store'] = 'apple') {
   const member = await storeMember();
-  await verifyReceipt(dependencies, member, buildReceipt());
+  await verifyReceipt(dependencies, member, {...buildReceipt(), store});
   return member;
 }
 
@@ -48,6 +49,26 @@ test('ends the entitlement within a day of a refund', async () => {
   await refreshAt(nextDay, replyWith({state: 'expired'}));
 
   expect(await getEntitlement(member)).toEqual({state: 'expired', premiumUntil: nextDay});
+});
+
+test('keeps the time of a refund on later runs', async () => {
+  const member = await storeSubscriber();
+  const refundedAt = addDays(TEST_NOW, 1);
+  await refreshAt(refundedAt, replyWith({state: 'expired'}));
+
+  await refreshAt(addDays(refundedAt, 2), replyWith({state: 'expired'}));
+
+  expect(await getEntitlement(member)).toEqual({state: 'expired', premiumUntil: refundedAt});
+});
+
+test('restores the entitlement after a 3-month pause on Google Play', async () => {
+  const member = await storeSubscriber('google');
+  const expiresAt = addDays(PURCHASE_EXPIRES_AT, 122);
+  await refreshAt(addDays(PURCHASE_EXPIRES_AT, 90), replyWith({state: 'expired'}));
+
+  await refreshAt(addDays(PURCHASE_EXPIRES_AT, 92), replyWith({expiresAt}));
+
+  expect(await getEntitlement(member)).toEqual({state: 'active', premiumUntil: expiresAt});
 });
 
 test('restores the entitlement when a failed payment is recovered', async () => {
@@ -93,12 +114,15 @@ test('does not call the store for a purchase verified in the last day', async ()
   expect(getStoreReply).not.toHaveBeenCalled();
 });
 
-test('stops calling the store 60 days after the expiry', async () => {
-  await storeSubscriber();
-  await refreshAt(addDays(PURCHASE_EXPIRES_AT, 61), replyWith({state: 'expired'}));
+test.each([
+  ['apple', 60],
+  ['google', 152],
+] as const)('stops calling store %s %i days after the expiry', async (store, dayCount) => {
+  await storeSubscriber(store);
+  await refreshAt(addDays(PURCHASE_EXPIRES_AT, dayCount + 1), replyWith({state: 'expired'}));
   const getStoreReply = jest.fn(replyWith({}));
 
-  await refreshAt(addDays(PURCHASE_EXPIRES_AT, 90), getStoreReply);
+  await refreshAt(addDays(PURCHASE_EXPIRES_AT, dayCount + 30), getStoreReply);
 
   expect(getStoreReply).not.toHaveBeenCalled();
 });

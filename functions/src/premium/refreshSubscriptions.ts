@@ -16,6 +16,9 @@ async function refreshPurchase(
   const now = clock.getNow();
   // An unknown receipt keeps its stored expiry, so a wrong bundle id cannot revoke paid time.
   const status = getEffectiveStatus(verifiedPurchase ?? purchase, now);
+  // Otherwise the `expiresAt` of a refunded purchase would advance to `now` on every run.
+  const isStillExpired = purchase.state === 'expired' && status.state === 'expired';
+  const refreshedPurchase = isStillExpired ? purchase : {...purchase, ...status};
 
   await runTransaction(async (transaction) => {
     const {docs} = await transaction.get(queryUserPurchases(userId));
@@ -25,7 +28,7 @@ async function refreshPurchase(
     );
     if (isUnchanged) {
       const storedPurchases = docs.map((stored) => stored.data());
-      storePurchase(transaction, {...purchase, ...status}, storedPurchases, now);
+      storePurchase(transaction, refreshedPurchase, storedPurchases, now);
     }
   });
 }

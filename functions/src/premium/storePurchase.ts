@@ -5,8 +5,11 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {getUsersRef} from '../firestore/references';
 import {getPurchasesRef, getSubscriptionsRef, type Purchase} from './purchases';
 
-/** Both stores retry a failed payment for up to this long after the expiry. */
-const BILLING_RETRY_DAYS = 60;
+/**
+ * How long after its expiry a purchase can become active again. Both stores retry a failed payment
+ * for 60 days, and on Google Play a pause of up to 3 months can precede that.
+ */
+const REACTIVATION_DAYS = {apple: 60, google: 92 + 60};
 
 type PurchaseStatus = Pick<Subscription, 'state' | 'expiresAt'>;
 
@@ -18,8 +21,8 @@ export function getEffectiveStatus({state, expiresAt}: PurchaseStatus, now: Date
 }
 
 /** Daily, to detect a refund, and on every run from a day before the expiry to a day after it. */
-function getRefreshAt({expiresAt}: PurchaseStatus, now: Date): Date | null {
-  if (now > addDays(expiresAt, BILLING_RETRY_DAYS)) {
+function getRefreshAt({store, expiresAt}: Subscription, now: Date): Date | null {
+  if (now > addDays(expiresAt, REACTIVATION_DAYS[store])) {
     return null;
   }
   if (now > addDays(expiresAt, 1)) {

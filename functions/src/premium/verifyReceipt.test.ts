@@ -68,7 +68,7 @@ test('grants nothing for a purchase bound to another account', async () => {
   expect(await getEntitlement(otherMember)).toEqual(NO_ENTITLEMENT);
 });
 
-test('serves exactly one of three accounts that send one receipt concurrently', async () => {
+test('binds a receipt to exactly one of three accounts that send it concurrently', async () => {
   const members = await Promise.all([storeMember(), storeMember(), storeMember()]);
 
   await Promise.allSettled(
