@@ -20,12 +20,13 @@ const COMMON_FIELDS = {
 
 let server: Server;
 
-function respondWithLogs(response: ServerResponse, logs: object[] = []) {
-  response.end(JSON.stringify({success: 'ok', counts: 1, logs}));
+function respondWith(result: {counts?: number; logs?: object[]}) {
+  return (response: ServerResponse) =>
+    response.end(JSON.stringify({success: 'ok', counts: 1, logs: [], ...result}));
 }
 
 async function startGateway(
-  respond: (response: ServerResponse) => void = respondWithLogs,
+  respond: (response: ServerResponse) => void = respondWith({}),
   timeoutMs?: number,
 ) {
   const requests: object[] = [];
@@ -56,7 +57,7 @@ function stopGateway() {
 afterEach(stopGateway);
 
 test('posts one Gorush notification per platform', async () => {
-  const {sender, requests} = await startGateway();
+  const {sender, requests} = await startGateway(respondWith({counts: 3}));
 
   await sendToDevices(sender, ['ios:a1', 'android:b1:APA91b', 'ios:a2', null]);
 
@@ -90,11 +91,17 @@ test('rejects with the status when the gateway answers an error', async () => {
 });
 
 test('rejects with the cause when the gateway reports a failed token', async () => {
-  const {sender} = await startGateway((response) =>
-    respondWithLogs(response, [{type: 'failed-push', platform: 'ios', error: 'BadDeviceToken'}]),
+  const {sender} = await startGateway(
+    respondWith({logs: [{type: 'failed-push', platform: 'ios', error: 'BadDeviceToken'}]}),
   );
 
   await expect(sendToDevices(sender)).rejects.toThrow('BadDeviceToken');
+});
+
+test('rejects when the gateway drops the tokens of a disabled platform', async () => {
+  const {sender} = await startGateway(respondWith({counts: 1}));
+
+  await expect(sendToDevices(sender, ['ios:a1', 'android:b1'])).rejects.toThrow('1 of 2');
 });
 
 test('times out when the gateway does not answer', async () => {

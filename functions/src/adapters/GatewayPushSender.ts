@@ -1,5 +1,5 @@
 import {parsePushId, type PushToken} from '@sillage/domain/notifications/pushToken';
-import {groupBy, trimEnd} from 'es-toolkit';
+import {groupBy, trimEnd, uniq} from 'es-toolkit';
 import {z} from 'zod';
 
 import {getUsersRef} from '../firestore/references';
@@ -11,8 +11,11 @@ const GORUSH_PLATFORMS = {ios: 1, android: 2};
 
 /** With `core.sync`, Gorush answers 200 and lists each token that APNs or FCM rejected. */
 const responseSchema = z.object({
+  /** The accepted tokens. Gorush drops those of a disabled platform without a log entry. */
+  counts: z.number(),
   logs: z.array(z.object({type: z.string(), error: z.string()})).nullable(),
 });
+type GatewayResponse = z.infer<typeof responseSchema>;
 
 interface GatewayPushSenderOptions {
   /** The gateway's base URL, without `/api/push`. */
@@ -30,6 +33,18 @@ async function readPushTokens(userIds: string[]): Promise<PushToken[]> {
   });
 }
 
+function assertAllSent({counts, logs}: GatewayResponse, tokenCount: number): void {
+  if (counts < tokenCount) {
+    throw new Error(
+      `The push gateway accepted ${counts} of ${tokenCount} token(s): check ios.enabled and android.enabled`,
+    );
+  }
+  const errors = (logs ?? []).filter(({type}) => type === 'failed-push').map(({error}) => error);
+  if (errors.length > 0) {
+    throw new Error(`The push failed for ${errors.length} token(s): ${uniq(errors).join()}`);
+  }
+}
+
 /** Posts native device tokens to a self-hosted Gorush. It never retries, to push at most once. */
 export class GatewayPushSender implements PushSender {
   readonly registerToken = storePushToken;
@@ -44,9 +59,10 @@ export class GatewayPushSender implements PushSender {
   }
 
   async sendToUsers(userIds: string[], message: PushMessage): Promise<void> {
-    const notifications = this.buildNotifications(await readPushTokens(userIds), message);
-    if (notifications.length > 0) {
-      await this.postNotifications(notifications);
+    const pushTokens = await readPushTokens(userIds);
+    if (pushTokens.length > 0) {
+      const response = await this.postNotifications(this.buildNotifications(pushTokens, message));
+      assertAllSent(response, pushTokens.length);
     }
   }
 
@@ -71,7 +87,7 @@ export class GatewayPushSender implements PushSender {
       }));
   }
 
-  private async postNotifications(notifications: object[]): Promise<void> {
+  private async postNotifications(notifications: object[]): Promise<GatewayResponse> {
     const response = await fetch(this.pushUrl, {
       method: 'POST',
       headers: {'Content-Type': 'application/json'},
@@ -81,12 +97,6 @@ export class GatewayPushSender implements PushSender {
     if (!response.ok) {
       throw new Error(`The push gateway answered ${response.status}: ${await response.text()}`);
     }
-    const {logs} = responseSchema.parse(await response.json());
-    const errors = (logs ?? []).filter(({type}) => type === 'failed-push').map(({error}) => error);
-    if (errors.length > 0) {
-      throw new Error(
-        `The push failed for ${errors.length} token(s): ${[...new Set(errors)].join()}`,
-      );
-    }
+    return responseSchema.parse(await response.json());
   }
 }
