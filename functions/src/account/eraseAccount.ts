@@ -1,4 +1,4 @@
-import {getAuth} from 'firebase-admin/auth';
+import {FirebaseAuthError, getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {eraseSignInState} from '../auth/signInAccount';
@@ -35,11 +35,14 @@ async function eraseSubscription(userId: string): Promise<void> {
   await getSubscriptionsRef().doc(userId).delete();
 }
 
-/** Unlike `deleteUser`, `deleteUsers` succeeds for a uid that is already deleted. */
+/** Safe to repeat. So is `deleteUsers`, but Auth limits that to one request a second. */
 async function deleteAuthUser(userId: string): Promise<void> {
-  const {errors} = await getAuth().deleteUsers([userId]);
-  if (errors[0]) {
-    throw new Error(`Deleting Auth user ${userId} failed: ${errors[0].error.message}`);
+  try {
+    await getAuth().deleteUser(userId);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) {
+      throw error;
+    }
   }
 }
 
