@@ -4,6 +4,7 @@ import {findPathsContaining} from '@tests/support/databaseScan';
 import {storeMember} from '@tests/support/storedFixtures';
 
 import {getTombstonesRef} from '../account/tombstones';
+import {getReportsRef} from './reports';
 import {runModerationCommand} from './runModerationCommand';
 
 setUpBackend();
@@ -24,6 +25,13 @@ test('list prints the open reports', async () => {
   const {reportId} = await createOpenReport();
 
   expect(JSON.parse(await runCommand('list'))).toMatchObject([{id: reportId, reason: 'spam'}]);
+});
+
+test('list escapes terminal control codes', async () => {
+  const {reportId} = await createOpenReport();
+  await getReportsRef().doc(reportId).update({reportedText: '\u001B[2J\u009B2J'});
+
+  expect(await runCommand('list')).toContain(String.raw`\u001b[2J\u009b2J`);
 });
 
 test.each(['hide', 'dismiss', 'disable'])('%s closes the report', async (command) => {

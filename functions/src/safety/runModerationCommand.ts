@@ -27,10 +27,19 @@ const argumentsSchema = z.union([
   z.tuple([z.enum(['dismiss', 'erase']), idSchema]),
 ]);
 
-/** JSON escapes the terminal control sequences that members' text may contain. */
+/** Members' text is printed to a terminal, and `JSON.stringify` escapes only C0 control codes. */
+function escapeC1Controls(json: string): string {
+  return json.replace(
+    /[\u0080-\u009F]/g,
+    (control) => `\\u00${control.charCodeAt(0).toString(16)}`,
+  );
+}
+
 async function formatOpenReports(): Promise<string> {
   const reports = await listOpenReports(LIST_MAX_COUNT);
-  return reports.length > 0 ? JSON.stringify(reports, null, 2) : 'No open reports.';
+  return reports.length > 0
+    ? escapeC1Controls(JSON.stringify(reports, null, 2))
+    : 'No open reports.';
 }
 
 async function hideTarget(
