@@ -2,11 +2,9 @@ import type {CallableInput} from '@sillage/domain/callables/callables';
 
 import type {Caller, Dependencies} from '../Dependencies';
 import {runTransaction} from '../firestore/transactions';
-import {applyWithdrawal} from '../participations/requestDecisions';
+import {endMembership} from './endMembership';
 import {assertNotAdmin} from './groupGuards';
-import {deleteMemberships} from './membershipEffects';
 import {readGroupAndMembership} from './readGroup';
-import {readOutingRequests} from './readOutingRequests';
 
 /** Does nothing if the caller has no membership, so that a retry succeeds. */
 export async function leaveGroup(
@@ -20,11 +18,7 @@ export async function leaveGroup(
     if (!membership) {
       return;
     }
-    const outingRequests = await readOutingRequests(transaction, membership);
 
-    deleteMemberships(transaction, group, [membership]);
-    for (const request of outingRequests) {
-      applyWithdrawal(transaction, request, clock.getNow());
-    }
+    await endMembership(transaction, group, membership, clock.getNow());
   });
 }

@@ -2,11 +2,10 @@ import type {CallableInput} from '@sillage/domain/callables/callables';
 
 import type {Caller, Dependencies} from '../Dependencies';
 import {runTransaction} from '../firestore/transactions';
-import {applyWithdrawal} from '../participations/requestDecisions';
+import {endMembership} from './endMembership';
 import {assertActive, assertAdmin, assertNotAdmin} from './groupGuards';
-import {deleteMemberships, enqueueGroupNotification} from './membershipEffects';
+import {enqueueGroupNotification} from './membershipEffects';
 import {readGroupAndMembership} from './readGroup';
-import {readOutingRequests} from './readOutingRequests';
 
 export async function removeGroupMember(
   {clock}: Dependencies,
@@ -18,12 +17,8 @@ export async function removeGroupMember(
     assertAdmin(group, caller.uid);
     assertNotAdmin(group, userId);
     assertActive(membership);
-    const outingRequests = await readOutingRequests(transaction, membership);
 
-    deleteMemberships(transaction, group, [membership]);
-    for (const request of outingRequests) {
-      applyWithdrawal(transaction, request, clock.getNow());
-    }
+    await endMembership(transaction, group, membership, clock.getNow());
     enqueueGroupNotification(transaction, group, 'groupMemberRemoved', [userId]);
   });
 }
