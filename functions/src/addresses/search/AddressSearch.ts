@@ -27,7 +27,7 @@ function isFullyExplained({unexplainedWords}: LocalityCandidate): boolean {
   return unexplainedWords.length === 0;
 }
 
-/** A partial match becomes a result labelled with the whole query, so only close rivals stay. */
+/** A partial match is labelled with the whole query, so it must score close to the best one. */
 function selectLocalities(candidates: LocalityCandidate[]): LocalityCandidate[] {
   const [best] = candidates;
   return candidates.filter(

@@ -30,7 +30,7 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-/** Starts from `[entry]`: most terms have one entry, and a first `push` reserves room for 17. */
+/** Starts from `[entry]`: most terms have one entry, and a first `push` allocates 17 slots. */
 function addEntry<Value>(
   entriesByTerm: Map<string, Value[]> | SearchableMap<Value[]>,
   term: string,
