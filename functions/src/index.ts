@@ -49,7 +49,7 @@ let dependencies: Dependencies;
 initializeApp();
 // The address index needs 512 MiB. `maxInstances` bounds the bill of each function.
 setGlobalOptions({region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 20, secrets});
-// Validates the settings when an instance starts. They are not readable during deployment.
+// Runs before an instance's first invocation. The settings are not readable during deployment.
 onInit(() => {
   dependencies = createDependencies();
 });
