@@ -11,6 +11,11 @@ const LOCATION_TEXT =
   'Sillage uses your location to find activities near you and to set a meeting point.';
 const CALENDAR_TEXT = 'Sillage adds the activities that you choose to your calendar.';
 const FRENCH_CALENDAR_TEXT = 'Sillage ajoute à ton calendrier les activités que tu choisis.';
+/**
+ * Never shown. expo-location links CoreMotion, and App Store Connect rejects a binary that does so
+ * without this description (ITMS-90683).
+ */
+const MOTION_TEXT = 'Sillage does not use your motion and fitness data.';
 
 /** Declared by the launcher badge library of expo-notifications. The app sets no badge. */
 const BADGE_PERMISSIONS = [
@@ -65,6 +70,7 @@ const config: ExpoConfig = {
         NSLocationWhenInUseUsageDescription: LOCATION_TEXT,
         NSCalendarsUsageDescription: CALENDAR_TEXT,
         NSCalendarsFullAccessUsageDescription: CALENDAR_TEXT,
+        NSMotionUsageDescription: MOTION_TEXT,
       },
     },
     fr: {
@@ -73,6 +79,8 @@ const config: ExpoConfig = {
           'Sillage utilise ta position pour trouver des activités près de toi et fixer un point de rendez-vous.',
         NSCalendarsUsageDescription: FRENCH_CALENDAR_TEXT,
         NSCalendarsFullAccessUsageDescription: FRENCH_CALENDAR_TEXT,
+        NSMotionUsageDescription:
+          'Sillage n’utilise pas tes données de mouvement et de forme physique.',
       },
     },
   },
@@ -108,7 +116,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_TEXT,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_TEXT,
       },
     ],
     [
