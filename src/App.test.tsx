@@ -45,3 +45,16 @@ test('refuses to open Create while offline, with a toast', async () => {
     await screen.findByText('You’re offline. Try again once you’re connected.'),
   ).toBeOnTheScreen();
 });
+
+test('reconnects to Firestore after the root was unmounted while offline', async () => {
+  const member = await createMember();
+  const device = renderApp(member);
+  await screen.findByRole('tab', {name: 'Discover'});
+  await act(async () => device.network.setConnected(false));
+  screen.unmount();
+  await writeDocument(`users/${member.uid}`, {alias: 'Renamed'});
+
+  renderApp(member, {path: 'profile'});
+
+  expect(await screen.findByText('Renamed')).toBeOnTheScreen();
+});

@@ -1,12 +1,10 @@
-import {disableNetwork, doc, enableNetwork, onSnapshot} from 'firebase/firestore';
+import {doc, onSnapshot} from 'firebase/firestore';
 import {AppState} from 'react-native';
 import type {NetworkMonitor} from '@/adapters/network/NetworkMonitor';
 import type {Unsubscribe} from '@/types/Observer';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
 
 export class ConnectionService {
-  private isDeviceConnected = true;
-
   constructor(
     private readonly firebase: FirebaseClient,
     private readonly network: NetworkMonitor,
@@ -14,16 +12,14 @@ export class ConnectionService {
 
   /** Online means that the device has a network and, once signed in, that Firestore answers. */
   watchOnlineState(userId: string | null, listener: (isOnline: boolean) => void): Unsubscribe {
-    const {firestore} = this.firebase;
+    let isDeviceConnected = true;
     let isServerReachable = true;
-    const reportState = (): void => listener(this.isDeviceConnected && isServerReachable);
+    const reportState = (): void => listener(isDeviceConnected && isServerReachable);
 
     const unsubscribeFromNetwork = this.network.watchConnection((isConnected) => {
-      if (isConnected !== this.isDeviceConnected) {
-        this.isDeviceConnected = isConnected;
-        // The SDK has no network monitor on a phone, and would back off for up to a minute.
-        void (isConnected ? enableNetwork(firestore) : disableNetwork(firestore));
-      }
+      isDeviceConnected = isConnected;
+      // The SDK has no network monitor on a phone, and would back off for up to a minute.
+      this.firebase.setNetworkEnabled(isConnected);
       reportState();
     });
     if (userId === null) {
@@ -31,7 +27,7 @@ export class ConnectionService {
     }
 
     const unsubscribeFromServer = onSnapshot(
-      doc(firestore, 'users', userId),
+      doc(this.firebase.firestore, 'users', userId),
       {includeMetadataChanges: true},
       ({metadata}) => {
         isServerReachable = !metadata.fromCache;
@@ -45,9 +41,9 @@ export class ConnectionService {
     );
     const subscription = AppState.addEventListener('change', (state) => {
       // Retries fail while the system blocks a background app; a restart resets their backoff.
-      if (state === 'active' && this.isDeviceConnected && !isServerReachable) {
-        void disableNetwork(firestore);
-        void enableNetwork(firestore);
+      if (state === 'active' && isDeviceConnected && !isServerReachable) {
+        this.firebase.setNetworkEnabled(false);
+        this.firebase.setNetworkEnabled(true);
       }
     });
     return () => {

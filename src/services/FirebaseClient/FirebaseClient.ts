@@ -7,6 +7,8 @@ import {
 import type {FirebaseApp} from 'firebase/app';
 import {type Auth, initializeAuth, type Persistence} from 'firebase/auth';
 import {
+  disableNetwork,
+  enableNetwork,
   type Firestore,
   initializeFirestore,
   memoryEagerGarbageCollector,
@@ -20,6 +22,7 @@ export class FirebaseClient {
   readonly auth: Auth;
   readonly firestore: Firestore;
   readonly functions: Functions;
+  private isNetworkEnabled = true;
 
   constructor(app: FirebaseApp, persistence: Persistence) {
     this.auth = initializeAuth(app, {persistence});
@@ -28,6 +31,14 @@ export class FirebaseClient {
       localCache: memoryLocalCache({garbageCollector: memoryEagerGarbageCollector()}),
     });
     this.functions = getFunctions(app, FUNCTIONS_REGION);
+  }
+
+  /** The state lives here, with the Firestore instance: on Android, both outlast the React root. */
+  setNetworkEnabled(isEnabled: boolean): void {
+    if (isEnabled !== this.isNetworkEnabled) {
+      this.isNetworkEnabled = isEnabled;
+      void (isEnabled ? enableNetwork(this.firestore) : disableNetwork(this.firestore));
+    }
   }
 
   async callFunction<Name extends CallableName>(
