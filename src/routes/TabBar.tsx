@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {Text} from '@/components/blocks/Text/Text';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
-import {useOnlineGuard} from '@/hooks/useOnlineGuard';
+import {useOpenActivityForm} from '@/hooks/useOpenActivityForm';
 import type {TabParams} from './routeParams';
 
 const TAB_ICONS: Record<keyof TabParams, {idle: IconName; selected: IconName}> = {
@@ -18,13 +18,11 @@ const TAB_ICONS: Record<keyof TabParams, {idle: IconName; selected: IconName}> =
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
-  const checkOnline = useOnlineGuard();
+  const openActivityForm = useOpenActivityForm();
 
   function handleCreate(): void {
-    if (checkOnline()) {
-      void selectionAsync();
-      navigation.navigate('CreateActivity');
-    }
+    void selectionAsync();
+    openActivityForm();
   }
 
   function renderTab(name: keyof TabParams): ReactElement {
