@@ -1,4 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
+import {act, fireEvent, isHiddenFromAccessibility, screen} from '@testing-library/react-native';
 import {
   createActivityScenario,
   joinActivity,
@@ -6,18 +7,20 @@ import {
 } from '@tests/support/app/activityActions';
 import {openCreateForm, typeText} from '@tests/support/app/activityFormActions';
 import {createClub} from '@tests/support/app/groupActions';
-import {renderApp} from '@tests/support/app/renderApp';
+import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
 import {uniq} from 'es-toolkit';
 import {ChatService} from '@/services/ChatService/ChatService';
 
 /**
- * Returns a function that lists the texts and inputs on screen now that have rendered again since.
+ * Returns a function that lists which texts and inputs of the focused screen have rendered since.
  * React keeps an element's props object until the component that creates it renders again.
  */
 function trackRenders(): () => string[] {
   const listElements = () =>
-    screen.root.findAll(({type}) => ['Text', 'TextInput'].includes(String(type)));
+    screen.root
+      .findAll(({type}) => ['Text', 'TextInput'].includes(String(type)))
+      .filter((element) => !isHiddenFromAccessibility(element));
   const previousProps = new Map(listElements().map((element) => [element, element.props]));
 
   return () =>
@@ -45,16 +48,52 @@ async function renderChat() {
   return {postAsOrganiser};
 }
 
-test('typing in the activity form renders no other field', async () => {
-  renderApp(await createMember());
-  await openCreateForm();
-  // The first keystroke also enables the discard guard, which renders the navigator.
-  typeText('Title', 'S');
-  const listRenders = trackRenders();
+describe('the activity form', () => {
+  const PACE_TEXTS = ['–', 'Pace'];
 
-  typeText('Title', 'Sunrise');
+  /** Opens the form with the inputs of a free-text sport and of a training plan shown. */
+  async function renderExpandedForm() {
+    // Registering a push token would change the profile, and so render its readers, at any time.
+    const device = createFakeDevice();
+    device.push.permission = 'denied';
+    renderApp(await createMember(), {device});
+    await openCreateForm();
+    fireEvent.press(screen.getByRole('radio', {name: 'Other sport'}));
+    fireEvent.press(screen.getByRole('radio', {name: 'Training'}));
+    await act(async () => fireEvent.press(screen.getByRole('switch', {name: /Session plan/})));
+  }
 
-  expect(listRenders()).toEqual(['Title']);
+  test('the first keystroke renders only its field and the header', async () => {
+    renderApp(await createMember());
+    await openCreateForm();
+    const listRenders = trackRenders();
+
+    typeText('Title', 'S');
+
+    // Enabling the discard guard makes React Navigation render its own views.
+    expect(listRenders()).toEqual(['Title', 'Propose an activity']);
+  });
+
+  test.each([
+    {label: 'Name of the sport', expected: ['Name of the sport', ...PACE_TEXTS]},
+    {label: 'Title', expected: ['Title']},
+    {label: 'Distance', expected: ['Distance', 'km', ...PACE_TEXTS]},
+    {label: 'Effort, Set 1', expected: ['Effort', 'Effort, Set 1', 'm']},
+    // The minimum is validated against the maximum.
+    {label: 'Maximum people', expected: ['Minimum people', 'Maximum people']},
+    {label: 'Another interest', expected: ['Another interest']},
+    {
+      label: 'Notes (optional)',
+      expected: ['Notes (optional)', expect.stringMatching(/are public/)],
+    },
+  ])('typing in $label renders only what depends on it', async ({label, expected}) => {
+    await renderExpandedForm();
+    const listRenders = trackRenders();
+
+    await act(async () => typeText(label, '12'));
+
+    expect(listRenders()).toEqual(expected);
+  });
 });
 
 test('typing in the composer renders no message', async () => {
@@ -86,4 +125,16 @@ test('the first frame of the detail screen has the content of its card', async (
 
   expect(screen.getByRole('heading', {name: 'Lake loop'})).toBeOnTheScreen();
   expect(screen.getByText('Bring water')).toBeOnTheScreen();
+});
+
+test('the first frame of the group screen has the content of its card', async () => {
+  const name = `Club ${randomUUID().slice(0, 8)}`;
+  const {member} = await createClub(null, {name});
+  renderApp(member, {path: 'groups'});
+  fireEvent.changeText(await screen.findByRole('searchbox'), name);
+  const card = await screen.findByRole('button', {name: new RegExp(name)});
+
+  fireEvent.press(card);
+
+  expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
 });

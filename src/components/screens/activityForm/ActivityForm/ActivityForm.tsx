@@ -1,10 +1,14 @@
 import type {ActivityInput} from '@sillage/domain/activities/activityInput';
-import {type ReactElement, type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useEffect, useRef} from 'react';
 import {useFormState} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
+import {
+  DiscardGuard,
+  type DiscardGuardRef,
+} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import type {Action} from '@/hooks/useAction';
 import type {ActivityFormApi} from '../values/ActivityFormValues';
 import type {FormMode} from './SectionProps';
@@ -17,6 +21,7 @@ interface ActivityFormProps {
   save: Action<ActivityInput>;
   /** Shown above the submit button. */
   notice: ReactNode;
+  guardRef: Ref<DiscardGuardRef>;
 }
 
 export function ActivityForm({
@@ -25,27 +30,12 @@ export function ActivityForm({
   submitLabel,
   save,
   notice,
+  guardRef,
 }: ActivityFormProps): ReactElement {
   const {submitCount} = useFormState({control: form.control});
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const sectionRefs = useRef<(View | null)[]>([]);
-
-  // Memoised, so that the first keystroke, which makes the form dirty, renders no other section.
-  const sections = useMemo(
-    () =>
-      SECTIONS.map(({Section}, index) => (
-        <Section
-          key={index}
-          form={form}
-          mode={mode}
-          ref={(view) => {
-            sectionRefs.current[index] = view;
-          }}
-        />
-      )),
-    [form, mode],
-  );
 
   useEffect(() => {
     const firstInvalidIndex = SECTIONS.findIndex(({fieldNames}) =>
@@ -74,8 +64,18 @@ export function ActivityForm({
         </>
       }
     >
+      <DiscardGuard control={form.control} ref={guardRef} />
       <View ref={contentRef} className="gap-4">
-        {sections}
+        {SECTIONS.map(({Section}, index) => (
+          <Section
+            key={index}
+            form={form}
+            mode={mode}
+            ref={(view) => {
+              sectionRefs.current[index] = view;
+            }}
+          />
+        ))}
       </View>
     </FormScreen>
   );

@@ -25,7 +25,8 @@ function LimitStepper({form, name, min}: LimitStepperProps): ReactElement {
 
   function handleChange(value: number | null): void {
     field.onChange(value);
-    void form.trigger(LIMIT_NAMES);
+    // Given an array of names, `trigger` renders every field of the form.
+    LIMIT_NAMES.forEach((limitName) => void form.trigger(limitName));
   }
 
   return (

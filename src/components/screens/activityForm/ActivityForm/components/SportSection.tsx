@@ -7,31 +7,29 @@ import {View} from 'react-native';
 import {Chip} from '@/components/blocks/Chip/Chip';
 import {ChipRow} from '@/components/blocks/ChipRow/ChipRow';
 import {SegmentedControl} from '@/components/blocks/SegmentedControl/SegmentedControl';
-import {TextField} from '@/components/blocks/TextField/TextField';
-import {getBlurHandler} from '@/components/screens/common/FormTextField/getBlurHandler';
+import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useProfile} from '@/hooks/useProfile';
 import {getSportAppearance} from '@/theme/sportAppearance';
 import type {SectionProps} from '../SectionProps';
 
-export function SportSection({form: {control}, ref}: SectionProps): ReactElement {
+export function SportSection({form, ref}: SectionProps): ReactElement {
   const {t} = useTranslation();
-  const {formatSport, formatFieldError} = useFormatter();
+  const {formatSport} = useFormatter();
   const profile = useProfile();
-  const {field: sport, fieldState} = useController({control, name: 'sport'});
-  const {field: locomotion} = useController({control, name: 'locomotion'});
-  const [listedSports] = useState(() => uniq([sport.value, ...profile.sports, ...SPORT_IDS]));
-  const [isFreeText, setIsFreeText] = useState(false);
+  const {field: locomotion} = useController({control: form.control, name: 'locomotion'});
+  // Null while the sport is free text. The field is not watched, so typing it renders no chip.
+  const [selectedSport, setSelectedSport] = useState<string | null>(() => form.getValues('sport'));
+  const [listedSports] = useState(() =>
+    uniq([form.getValues('sport'), ...profile.sports, ...SPORT_IDS]),
+  );
+  const isFreeText = selectedSport === null;
 
-  function handleSelect(listedSport: string): void {
-    setIsFreeText(false);
-    sport.onChange(listedSport);
-  }
-
-  function handleSelectOther(): void {
-    if (!isFreeText) {
-      setIsFreeText(true);
-      sport.onChange('');
+  function handleSelect(sport: string | null): void {
+    if (sport !== selectedSport) {
+      setSelectedSport(sport);
+      form.setValue('sport', sport ?? '', {shouldDirty: true});
+      form.clearErrors('sport');
     }
   }
 
@@ -45,7 +43,7 @@ export function SportSection({form: {control}, ref}: SectionProps): ReactElement
               role="radio"
               label={formatSport(listedSport)}
               icon={getSportAppearance(listedSport).icon}
-              isSelected={!isFreeText && listedSport === sport.value}
+              isSelected={listedSport === selectedSport}
               onPress={() => handleSelect(listedSport)}
             />
           ))}
@@ -54,23 +52,21 @@ export function SportSection({form: {control}, ref}: SectionProps): ReactElement
             label={t('activityForm.sport.other')}
             icon="plus"
             isSelected={isFreeText}
-            onPress={handleSelectOther}
+            onPress={() => handleSelect(null)}
           />
         </ChipRow>
       </View>
       {isFreeText && (
-        <TextField
+        <FormTextField
+          control={form.control}
+          name="sport"
           label={t('activityForm.sport.name')}
           placeholder={t('activityForm.sport.placeholder')}
-          value={sport.value}
-          onChangeText={sport.onChange}
-          onBlur={getBlurHandler(sport)}
-          error={formatFieldError(fieldState.error)}
           enterKeyHint="done"
           autoFocus
         />
       )}
-      {(isFreeText || !isSportId(sport.value)) && (
+      {(isFreeText || !isSportId(selectedSport)) && (
         <SegmentedControl
           label={t('activityForm.sport.locomotion')}
           options={locomotionSchema.options.map((value) => ({

@@ -1,9 +1,9 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {LIMITS} from '@sillage/domain/limits';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/blocks/Banner/Banner';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import type {DiscardGuardRef} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {usePushPrompt} from '@/hooks/usePushPrompt';
 import {ActivityForm} from '../../ActivityForm/ActivityForm';
 import {useActivityForm} from '../../ActivityForm/hooks/useActivityForm';
@@ -25,11 +25,11 @@ export function CreateActivityForm({
   const navigation = useNavigation();
   const promptForPush = usePushPrompt();
   const form = useActivityForm(buildValues, null);
-  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const guardRef = useRef<DiscardGuardRef>(null);
 
   async function handlePublished(activityId: string): Promise<void> {
     await onPublished?.(activityId);
-    leaveSavedForm(() => {
+    guardRef.current?.leaveSavedForm(() => {
       navigation.dispatch(StackActions.replace('ActivityDetail', {activityId}));
       promptForPush();
     });
@@ -43,6 +43,7 @@ export function CreateActivityForm({
       mode={isRetry ? 'retry' : 'create'}
       submitLabel={t('activityForm.create.submit')}
       save={publish}
+      guardRef={guardRef}
       notice={
         isLimitReached && (
           <Banner

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {Activity, ActivityDetails} from '@sillage/domain/activities/activity';
 import type {ActivityInput} from '@sillage/domain/activities/activityInput';
 import {useQueryClient} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {invalidateActivityLists} from '@/cache/activityCache';
+import type {DiscardGuardRef} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useShowFormError} from '@/hooks/useShowFormError';
 import {ActivityForm} from '../../ActivityForm/ActivityForm';
 import {useActivityForm} from '../../ActivityForm/hooks/useActivityForm';
@@ -29,7 +29,7 @@ export function EditActivityForm({activity, details}: EditActivityFormProps): Re
     (context) => buildEditValues({activity, details}, context),
     activity,
   );
-  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const guardRef = useRef<DiscardGuardRef>(null);
   const showFormError = useShowFormError(form.setError, ERROR_FIELD_NAMES);
 
   const save = useAction({
@@ -37,7 +37,7 @@ export function EditActivityForm({activity, details}: EditActivityFormProps): Re
     successMessage: t('activityForm.edit.success'),
     onSuccess() {
       invalidateActivityLists(queryClient);
-      leaveSavedForm(() => navigation.goBack());
+      guardRef.current?.leaveSavedForm(() => navigation.goBack());
     },
     onError: showFormError,
   });
@@ -48,6 +48,7 @@ export function EditActivityForm({activity, details}: EditActivityFormProps): Re
       mode="edit"
       submitLabel={t('common.save')}
       save={save}
+      guardRef={guardRef}
       notice={
         <ChangeNotice
           form={form}
