@@ -1,5 +1,5 @@
 import {tz, TZDate} from '@date-fns/tz';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   createActivityScenario,
   joinActivity,
@@ -19,10 +19,12 @@ import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
 import {addDays, addWeeks} from 'date-fns';
+import {noop} from 'es-toolkit';
 import {collection, collectionGroup, getDocs, limit, query, where} from 'firebase/firestore';
 import {ClientError} from '@/utils/errors/ClientError';
 
 const LONDON = {lat: 51.5072, lon: -0.1276};
+const CHAMONIX = {lat: 45.9237, lon: 6.8694};
 const OUTSIDE_COVERAGE = 'Choose a place in France, overseas departments included.';
 
 async function renderCreateForm(device = createFakeDevice()) {
@@ -86,7 +88,7 @@ test('keeps a typed address as the label of an approximate point', async () => {
 
 test('names a dropped pin after its commune', async () => {
   await renderCreateForm();
-  await panPin({lat: 45.9237, lon: 6.8694});
+  await panPin(CHAMONIX);
   await screen.findByText('Chamonix-Mont-Blanc');
 
   await pressButton('Use this point');
@@ -103,6 +105,62 @@ test('refuses a current location outside the coverage, inline', async () => {
   await pressButton('Use my current location');
 
   expect(await screen.findByText(OUTSIDE_COVERAGE)).toBeOnTheScreen();
+});
+
+test('keeps an address that was chosen while the device was being located', async () => {
+  const device = createFakeDevice();
+  device.location.permission = 'granted';
+  const member = await renderCreateForm(device);
+  let resolvePosition = noop;
+  jest.spyOn(device.location, 'getPosition').mockReturnValue(
+    new Promise((resolve) => {
+      resolvePosition = () => resolve(CHAMONIX);
+    }),
+  );
+  await pressButton('Choose a meeting point');
+  await pressButton('Use my current location');
+  await chooseMeetingPoint('annecy', /^Annecy, 74/);
+  jest.spyOn(member.firebase, 'callFunction').mockResolvedValue({commune: 'Chamonix-Mont-Blanc'});
+
+  await act(async () => resolvePosition());
+
+  expect(screen.getByLabelText('Where exactly?')).toHaveDisplayValue('Annecy');
+});
+
+test('shows no result of the previous address search while an unrelated one loads', async () => {
+  const member = await renderCreateForm();
+  await searchMeetingPoint('annecy');
+  await screen.findAllByRole('button', {name: /^Annecy, 74/});
+  const callFunction = jest.spyOn(member.firebase, 'callFunction');
+  callFunction.mockReturnValue(new Promise(noop));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'lyon');
+
+  await waitFor(() =>
+    expect(callFunction).toHaveBeenCalledWith('searchAddresses', expect.anything()),
+  );
+  expect(screen.queryAllByRole('button', {name: /^Annecy, 74/})).toHaveLength(0);
+});
+
+test('publishes the listed sport that replaces a typed one', async () => {
+  const member = await renderCreateForm();
+  await fillRequiredFields('Lake loop');
+  fireEvent.press(screen.getByRole('radio', {name: 'Other sport'}));
+  typeText('Name of the sport', 'Kayak');
+  fireEvent.press(screen.getByRole('radio', {name: 'Cycling'}));
+
+  await pressPublish();
+
+  expect(await listActivities(member)).toMatchObject([{sport: 'cycling'}]);
+});
+
+test('asks before discarding a changed form', async () => {
+  await renderCreateForm();
+  fireEvent.press(screen.getByRole('radio', {name: 'Cycling'}));
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', {name: 'Discard'})).toBeOnTheScreen();
 });
 
 test('says that pasted coordinates are outside the coverage', async () => {

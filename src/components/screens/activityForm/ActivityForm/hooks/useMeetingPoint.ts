@@ -1,6 +1,7 @@
 import type {AddressResult} from '@sillage/domain/addresses/address';
 import {type Point, toPoint} from '@sillage/domain/geo/point';
 import {getTimeZone} from '@sillage/domain/geo/territories';
+import {useState} from 'react';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
 import {useLocationRequest} from '@/hooks/useLocationRequest';
@@ -20,8 +21,11 @@ interface MeetingPointActions {
 export function useMeetingPoint(form: ActivityFormApi): MeetingPointActions {
   const {addressService} = useDependencies();
   const {requestPosition, isLocating} = useLocationRequest();
+  // A fix can take 10 s. It must not replace a point that the member chose meanwhile.
+  const [isPositionExpected, setIsPositionExpected] = useState(false);
 
   function setMeetingPoint(point: MeetingPointValues): void {
+    setIsPositionExpected(false);
     const previous = form.getValues();
     const timeZone = getTimeZone(toPoint(point.meetLat, point.meetLon));
     const startAt = moveToTimeZone(new Date(previous.startAt), previous.timeZone, timeZone);
@@ -41,9 +45,12 @@ export function useMeetingPoint(form: ActivityFormApi): MeetingPointActions {
     setMeetingPoint(buildPinnedPoint(point, commune, form.getValues()));
   }
 
-  const findCommune = useAction({
+  const communeLookup = useAction({
     perform: (position: Point) => addressService.findCommune(position),
     onSuccess(commune, position) {
+      if (!isPositionExpected) {
+        return;
+      }
       if (commune === null) {
         form.setError('meetLat', {type: 'server', message: 'outside_coverage'});
       } else {
@@ -53,9 +60,10 @@ export function useMeetingPoint(form: ActivityFormApi): MeetingPointActions {
   });
 
   async function selectCurrentLocation(): Promise<void> {
+    setIsPositionExpected(true);
     const position = await requestPosition('precise');
     if (position) {
-      findCommune.run(position);
+      communeLookup.run(position);
     }
   }
 
@@ -63,6 +71,6 @@ export function useMeetingPoint(form: ActivityFormApi): MeetingPointActions {
     selectAddress: (result) => setMeetingPoint(buildSearchedPoint(result)),
     selectPin,
     selectCurrentLocation,
-    isLocating: isLocating || findCommune.isPending,
+    isLocating: isPositionExpected && (isLocating || communeLookup.isPending),
   };
 }
