@@ -139,6 +139,17 @@ test('relaunched offline somewhere else, shows the cached results and the banner
   expect(screen.getByText('Cached outing')).toBeOnTheScreen();
 });
 
+test('opens the detail screen with the card’s content in its first frame', async () => {
+  const home = getTestPoint(9);
+  await createActivityAt(home, 'Ridge walk', {notes: 'Bring poles'});
+  renderApp(await createMemberAt(home));
+  const card = await screen.findByRole('button', {name: /Ridge walk/});
+
+  fireEvent.press(card);
+
+  expect(screen.getByText('Bring poles')).toBeOnTheScreen();
+});
+
 test('shows each activity of a stacked pin in turn', async () => {
   const home = getTestPoint(6);
   await createActivityAt(home, 'First at the fountain');
@@ -163,6 +174,20 @@ test('searches the area that the member panned to', async () => {
   await pressButton('Search this area');
 
   expect(await screen.findByLabelText(`Pin ${activityId}`)).toBeOnTheScreen();
+});
+
+test('discards a pan once the camera has moved to another area and back', async () => {
+  renderApp(await createMemberAt(getTestPoint(0)));
+  await pressButton('Map');
+  fireEvent(screen.getByLabelText('Map camera'), 'panEnd', {centre: getTestPoint(7), zoom: 12});
+  await pressButton(/10.km/);
+  await userEvent.press(await screen.findByRole('radio', {name: /25.km/}));
+  await pressButton(/25.km/);
+
+  await userEvent.press(await screen.findByRole('radio', {name: /10.km/}));
+
+  await screen.findByLabelText('Circle 10 km');
+  expect(screen.queryByText('Search this area')).not.toBeOnTheScreen();
 });
 
 test('shows the pins of a region whose count is pressed', async () => {

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useBackHandler} from '@/components/blocks/Sheet/useBackHandler';
+import type {DiscoverSheetProps} from './components/discoverProps';
 import {DiscoverList} from './components/list/DiscoverList';
 import {DiscoverMap} from './components/map/DiscoverMap';
 import {FiltersSheet} from './components/sheets/FiltersSheet';
@@ -25,7 +26,7 @@ export function DiscoverScreen(): ReactElement {
     }
   });
 
-  function getSheetProps(...names: SheetName[]) {
+  function getSheetProps(...names: SheetName[]): DiscoverSheetProps {
     return {
       discover,
       isOpen: openSheet !== null && names.includes(openSheet),

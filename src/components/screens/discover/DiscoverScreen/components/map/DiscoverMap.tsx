@@ -58,7 +58,10 @@ export function DiscoverMap({
   const isEmpty = results.query.isSuccess && results.activities.length === 0 && !results.hasMore;
   const camera = {bounds: getAreaBounds(area), revision};
   const cameraHash = hashKey([camera]);
-  const pannedViewport = pan?.cameraHash === cameraHash ? pan.viewport : null;
+  if (pan && pan.cameraHash !== cameraHash) {
+    setPan(null);
+  }
+  const pannedViewport = pan?.viewport;
   const pins = useMemo(
     () =>
       results.activities.map((activity) => ({
