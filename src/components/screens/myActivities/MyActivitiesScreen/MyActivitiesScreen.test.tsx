@@ -4,6 +4,7 @@ import {createActivityScenario, joinActivity} from '@tests/support/app/activityA
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember} from '@tests/support/app/testMembers';
+import {MyActivitiesService} from '@/services/MyActivitiesService/MyActivitiesService';
 
 const TITLE = 'Sunrise on the Semnoz';
 const MEETING_LABEL = 'Basilica car park';
@@ -45,6 +46,23 @@ describe('My activities', () => {
     await userEvent.press(await screen.findByText('Pending'));
 
     expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+  });
+
+  test('offers Retry beside the upcoming activities when the past ones fail to load', async () => {
+    const {organiser} = await createActivityScenario();
+    const {fetchPage} = MyActivitiesService.prototype;
+    const fetchSpy = jest.spyOn(MyActivitiesService.prototype, 'fetchPage');
+    fetchSpy.mockImplementation(function (request) {
+      return request.period === 'past'
+        ? Promise.reject(new Error('The read failed'))
+        : fetchPage.call(this, request);
+    });
+
+    renderApp(organiser, {path: 'my-activities'});
+
+    expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+    fetchSpy.mockRestore();
   });
 
   test('marks an activity whose chat has unread messages', async () => {

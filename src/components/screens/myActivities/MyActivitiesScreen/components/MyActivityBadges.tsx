@@ -48,7 +48,7 @@ export function MyActivityBadges({
 }: MyActivity & {now: Date}): ReactElement {
   const {t} = useTranslation();
   const isCancelled = activity.status === 'cancelled';
-  const takesRequests = !isCancelled && !hasStarted(activity, now);
+  const isAcceptingRequests = !isCancelled && !hasStarted(activity, now);
   const isInProgress = !isCancelled && hasStarted(activity, now) && now < activity.endAt;
 
   return (
@@ -59,7 +59,9 @@ export function MyActivityBadges({
       {isInProgress && (
         <Badge tone="success" label={t('myActivities.inProgress')} className="mt-1" />
       )}
-      {isOrganiser(participation) && takesRequests && <RequestsBadge activityId={activity.id} />}
+      {isOrganiser(participation) && isAcceptingRequests && (
+        <RequestsBadge activityId={activity.id} />
+      )}
       {isAccepted(participation) && isChatWritable(activity, now) && (
         <UnreadBadge activityId={activity.id} />
       )}

@@ -8,6 +8,7 @@ import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {SectionTitle} from '@/components/blocks/SectionTitle/SectionTitle';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
 import {PageFooter} from '@/components/screens/common/PageFooter/PageFooter';
+import {QueryErrorBanner} from '@/components/screens/common/QueryErrorBanner/QueryErrorBanner';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
 import {useMyActivities} from '@/hooks/useMyActivities';
 import {useNow} from '@/hooks/useNow';
@@ -50,7 +51,16 @@ export function MyActivityList({section}: {section: MyActivitiesSection}): React
     [...(upcoming.data ?? []), ...((isUpcomingComplete && past.data) || [])],
     now,
   );
-  const offlineBanner = <OfflineBanner updatedAt={upcoming.dataUpdatedAt} className="mx-4 mt-2" />;
+  // The footer shows the failure of a further page.
+  const failedQuery = [upcoming, past].find(
+    ({isLoadingError, isRefetchError}) => isLoadingError || isRefetchError,
+  );
+  const banners = (
+    <>
+      <OfflineBanner updatedAt={upcoming.dataUpdatedAt} className="mx-4 mt-2" />
+      {failedQuery && <QueryErrorBanner query={failedQuery} className="mx-4 mt-2" />}
+    </>
+  );
 
   if (items.length === 0 && !lastQuery.data) {
     return (
@@ -63,14 +73,14 @@ export function MyActivityList({section}: {section: MyActivitiesSection}): React
   if (items.length === 0) {
     return (
       <>
-        {offlineBanner}
+        {banners}
         <SectionEmptyState section={section} />
       </>
     );
   }
   return (
     <>
-      {offlineBanner}
+      {banners}
       <ListTransition>
         <FlashList
           {...pullToRefresh}
