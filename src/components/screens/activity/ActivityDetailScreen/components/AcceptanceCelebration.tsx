@@ -61,10 +61,10 @@ function Celebration(): ReactElement | null {
     opacity: interpolate(progress.get(), [0, 0.08, 0.75, 1], [0, 1, 1, 0]),
     transform: [{scale: interpolate(progress.get(), [0, 0.12, 0.2, 1], [0.3, 1.15, 1, 1])}],
   }));
-  const announce = useEffectEvent(() => toast.showSuccess(t('activity.request.accepted')));
+  const showToast = useEffectEvent(() => toast.showSuccess(t('activity.request.accepted')));
 
   useEffect(() => {
-    announce();
+    showToast();
     progress.set(withTiming(1, {duration: DURATION_MS, easing: Easing.linear}));
   }, [progress]);
 

@@ -19,11 +19,10 @@ interface RequestSheetProps {
   onClose: () => void;
 }
 
-/** Closing it keeps the note, so that a stray swipe loses nothing. */
+/** Closing it keeps the note, so that an accidental swipe loses no text. */
 export function RequestSheet({activityId, isOpen, onClose}: RequestSheetProps): ReactElement {
   const {t} = useTranslation();
   const {participationService} = useDependencies();
-
   const promptForPush = usePushPrompt();
   const {control, handleSubmit, reset} = useForm({
     resolver: zodResolver(noteFormSchema),
