@@ -6,6 +6,7 @@ export const chat = {
   groupSubtitle_other: '{{count, number}} members',
   you: 'You',
   messageLabel: '{{sender}}: {{content}}, {{time}}',
+  openLink: 'Open {{url}}',
   sending: 'Sending…',
   erased: 'This message was deleted.',
   loadEarlier: 'Earlier messages',

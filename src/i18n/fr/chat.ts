@@ -8,6 +8,7 @@ export const chat: typeof english = {
   groupSubtitle_other: '{{count, number}} membres',
   you: 'Toi',
   messageLabel: '{{sender}}\u00A0: {{content}}, {{time}}',
+  openLink: 'Ouvrir {{url}}',
   sending: 'Envoi…',
   erased: 'Ce message a été supprimé.',
   loadEarlier: 'Messages précédents',

@@ -1,34 +1,37 @@
-import {tokenize} from 'linkifyjs';
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Linking, Text as NativeText} from 'react-native';
+import {Text as NativeText} from 'react-native';
 import {Text, type TextProps} from '@/components/blocks/Text/Text';
-import {useToast} from '@/hooks/useToast';
+import {useOpenUrl} from '@/hooks/useOpenUrl';
+import {splitLinks} from './splitLinks';
 
-const WEB_URL_PATTERN = /^https?:\/\//i;
+interface LinkedTextProps extends TextProps {
+  children: string;
+  /** A link takes the touch from a pressable ancestor; without this, a long press opens it. */
+  onLinkLongPress?: () => void;
+}
 
 /** Shows a member's text as typed. Only its http and https addresses become links. */
-export function LinkedText({children, ...props}: TextProps & {children: string}): ReactElement {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const tokens = useMemo(() => tokenize(children), [children]);
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => toast.showError(t('common.linkFailed')));
-  }
+export function LinkedText({children, onLinkLongPress, ...props}: LinkedTextProps): ReactElement {
+  const openUrl = useOpenUrl();
+  const segments = useMemo(() => splitLinks(children), [children]);
 
   return (
     <Text {...props}>
-      {tokens.map((token, index) => {
-        const url = token.toHref('https');
-        return token.isLink && WEB_URL_PATTERN.test(url) ? (
-          <NativeText key={index} role="link" onPress={() => openUrl(url)} className="underline">
-            {token.toString()}
-          </NativeText>
+      {segments.map(({text, url}, index) =>
+        url === null ? (
+          text
         ) : (
-          token.toString()
-        );
-      })}
+          <NativeText
+            key={index}
+            role="link"
+            onPress={() => openUrl(url)}
+            onLongPress={onLinkLongPress}
+            className="underline"
+          >
+            {text}
+          </NativeText>
+        ),
+      )}
     </Text>
   );
 }

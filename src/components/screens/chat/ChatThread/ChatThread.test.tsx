@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createActivityScenario, joinActivity} from '@tests/support/app/activityActions';
 import {deleteDocument, readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {pressButton} from '@tests/support/app/pressButton';
@@ -26,6 +26,21 @@ function openChat(member: TestMember, activityId: string) {
 async function sendMessage(body: string) {
   fireEvent.changeText(await screen.findByLabelText('Message'), body);
   await pressButton('Send');
+}
+
+/** Performs the action that a screen reader lists under `actionLabel` for a message. */
+async function performMessageAction(messageLabel: RegExp, actionLabel: string) {
+  const bubble = await screen.findByLabelText(messageLabel);
+  const actions: {name: string; label: string}[] = bubble.props.accessibilityActions;
+  const actionName = actions.find(({label}) => label === actionLabel)?.name;
+  fireEvent(bubble, 'accessibilityAction', {nativeEvent: {actionName}});
+}
+
+/** Nora has the chat open, with one message from Camille. */
+async function openChatWithMessage(body: string) {
+  const {member, activityId, postAsOrganiser} = await createChatScenario();
+  await postAsOrganiser(body);
+  return openChat(member, activityId);
 }
 
 test('shows a group member’s own message once it is stored', async () => {
@@ -105,16 +120,47 @@ test('sendMessage resolves for an id that is already stored, and keeps the first
 });
 
 test('hides the messages of a member blocked through the screen reader action', async () => {
-  const {member, activityId, postAsOrganiser} = await createChatScenario();
-  await postAsOrganiser('Bring gloves');
-  openChat(member, activityId);
+  await openChatWithMessage('Bring gloves');
 
-  fireEvent(await screen.findByLabelText(/^Camille: Bring gloves/), 'accessibilityAction');
+  await performMessageAction(/^Camille: Bring gloves/, 'Message options');
   await pressButton('Block Camille');
   await pressButton('Block');
 
   await screen.findByText('You blocked Camille.');
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('opens a pressed link', async () => {
+  const {externalApps} = await openChatWithMessage('Route: example.org/trace.');
+
+  await userEvent.press(await screen.findByRole('link'));
+
+  expect(externalApps.openUrl.mock.calls).toEqual([['https://example.org/trace']]);
+});
+
+test('shows a toast when no app can open a link', async () => {
+  const {externalApps} = await openChatWithMessage('https://example.org');
+  externalApps.openUrl.mockRejectedValueOnce(new Error('No handler for the URL'));
+
+  await userEvent.press(await screen.findByRole('link'));
+
+  expect(await screen.findByText('This link couldn’t be opened.')).toBeOnTheScreen();
+});
+
+test('opens the link that a screen reader action names', async () => {
+  const {externalApps} = await openChatWithMessage('example.org/short or example.org/long');
+
+  await performMessageAction(/^Camille: /, 'Open https://example.org/long');
+
+  expect(externalApps.openUrl.mock.calls).toEqual([['https://example.org/long']]);
+});
+
+test('opens the message menu on a long press of a link', async () => {
+  await openChatWithMessage('https://example.org/prize');
+
+  await userEvent.longPress(await screen.findByRole('link'));
+
+  expect(await screen.findByRole('button', {name: 'Report this message'})).toBeOnTheScreen();
 });
 
 test('stores isMuted from the header button', async () => {
