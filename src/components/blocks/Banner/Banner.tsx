@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
+import {LiveRegion} from '@/components/blocks/LiveRegion/LiveRegion';
 import {Text} from '@/components/blocks/Text/Text';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {TONES, type Tone} from '@/theme/tones';
@@ -21,6 +21,8 @@ interface BannerProps {
   /** Makes the whole banner a button. It excludes `action`. */
   onPress?: () => void;
   action?: {label: string; onPress: () => void};
+  /** For the outcome of an action: VoiceOver reads it out. The default for the danger tone. */
+  isAnnounced?: boolean;
   className?: string;
 }
 
@@ -30,6 +32,7 @@ export function Banner({
   icon = DEFAULT_ICONS[tone],
   onPress,
   action,
+  isAnnounced = tone === 'danger',
   className,
 }: BannerProps): ReactElement {
   const {background, color} = TONES[tone];
@@ -56,7 +59,11 @@ export function Banner({
     );
   }
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" className={surface}>
+    <LiveRegion
+      role={tone === 'danger' ? 'alert' : 'status'}
+      announcement={isAnnounced ? message : undefined}
+      className={surface}
+    >
       {content}
       {action && (
         <Touchable
@@ -68,6 +75,6 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-    </View>
+    </LiveRegion>
   );
 }

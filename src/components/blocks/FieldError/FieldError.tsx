@@ -1,7 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {Icon} from '@/components/blocks/Icon/Icon';
+import {LiveRegion} from '@/components/blocks/LiveRegion/LiveRegion';
 import {Text} from '@/components/blocks/Text/Text';
 
 interface FieldErrorProps {
@@ -10,21 +11,14 @@ interface FieldErrorProps {
 }
 
 export function FieldError({message, className}: FieldErrorProps): ReactElement | null {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
   if (!message) {
     return null;
   }
   return (
-    <View
+    <LiveRegion
       accessible
       role="alert"
-      aria-live="polite"
+      announcement={message}
       className={twMerge('flex-row items-start gap-1.5', className)}
     >
       <View className="pt-px">
@@ -33,6 +27,6 @@ export function FieldError({message, className}: FieldErrorProps): ReactElement 
       <Text variant="label" color="danger" className="flex-1">
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

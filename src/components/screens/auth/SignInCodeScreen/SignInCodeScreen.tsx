@@ -5,6 +5,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {FieldError} from '@/components/blocks/FieldError/FieldError';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
+import {LiveRegion} from '@/components/blocks/LiveRegion/LiveRegion';
 import {Text} from '@/components/blocks/Text/Text';
 import {useColors} from '@/hooks/useColors';
 import {useDependencies} from '@/hooks/useDependencies';
@@ -63,10 +64,14 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
         <CodeInput code={code} isInvalid={isRejected} onChange={handleChange} />
         {isRejected && <FieldError message={t('errors.code_rejected')} />}
         {verification.isPending && (
-          <View role="status" aria-live="polite" className="flex-row items-center gap-2">
+          <LiveRegion
+            role="status"
+            announcement={t('auth.code.checking')}
+            className="flex-row items-center gap-2"
+          >
             <ActivityIndicator aria-hidden size="small" color={colors.primary} />
             <Text variant="label">{t('auth.code.checking')}</Text>
-          </View>
+          </LiveRegion>
         )}
         {!verification.isPending && !verification.errorReason && (
           <Text variant="caption" color="muted">

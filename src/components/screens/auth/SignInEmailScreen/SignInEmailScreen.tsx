@@ -20,7 +20,6 @@ const formSchema = signInCodeRequestSchema.pick({email: true});
 export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): ReactElement {
   const {t} = useTranslation();
   const {authService} = useDependencies();
-
   const locale = useLocale();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
@@ -57,7 +56,6 @@ export function SignInEmailScreen({navigation}: ScreenProps<'SignInEmail'>): Rea
         label={t('auth.email.label')}
         hint={t('auth.email.hint')}
         placeholder={t('auth.email.placeholder')}
-
         onSubmitEditing={submitForm}
         autoFocus
         autoCapitalize="none"

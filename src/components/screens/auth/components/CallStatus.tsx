@@ -14,7 +14,15 @@ export function CallStatus({call, onRetry}: CallStatusProps): ReactElement | nul
   const action = {label: t('common.retry'), onPress: onRetry};
 
   if (call.isSlow) {
-    return <Banner tone="warning" icon="timer-sand" message={t('auth.slow')} action={action} />;
+    return (
+      <Banner
+        isAnnounced
+        tone="warning"
+        icon="timer-sand"
+        message={t('auth.slow')}
+        action={action}
+      />
+    );
   }
   switch (call.errorReason) {
     case null:

@@ -63,6 +63,7 @@ export function PremiumOffer({reason, status}: PremiumOfferProps): ReactElement 
         <>
           {outcome && (
             <Banner
+              isAnnounced
               tone={OUTCOME_TONES[outcome]}
               message={t(`premium.outcomes.${outcome}`)}
               className="mb-2"
