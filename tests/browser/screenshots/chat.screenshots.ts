@@ -1,25 +1,14 @@
 import {ACTIVITY_IDS, GROUP_IDS} from '@dev/seed/showcaseIds';
 import {TEST_LOGINS} from '@dev/seed/testLogins';
 import {expect} from '@playwright/test';
-import {subDays, subMinutes} from 'date-fns';
+import {subDays} from 'date-fns';
 import {range} from 'es-toolkit';
-import {type DocumentReference, getFirestore} from 'firebase-admin/firestore';
 
 import {captureScreen} from '../support/captureScreen';
 import {setOffline} from '../support/connection';
 import {test} from '../support/fixtures';
 import {storeJoinedActivity} from '../support/storeJoinedActivity';
-
-/** Each message is a sender's alias and a body, one minute apart. */
-async function storeMessages(activityRef: DocumentReference, messages: (string | null)[][]) {
-  const batch = getFirestore().batch();
-  messages.forEach(([senderAlias, body], index) => {
-    const sentAt = subMinutes(new Date(), messages.length - index);
-    const reference = activityRef.collection('messages').doc();
-    batch.create(reference, {senderId: senderAlias, senderAlias, body, sentAt});
-  });
-  await batch.commit();
-}
+import {storeMessages} from '../support/storeMessages';
 
 test('activity chat', async ({openApp, t}) => {
   const path = `activities/${ACTIVITY_IDS.sunrise}/chat`;

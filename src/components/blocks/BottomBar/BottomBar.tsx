@@ -3,7 +3,12 @@ import {View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {twMerge} from 'tailwind-merge';
 
-export const BOTTOM_BAR_PADDING = 12;
+const BOTTOM_BAR_PADDING = 12;
+
+/** The part of a BottomBar's safe-area padding that an open keyboard may cover. */
+export function useKeyboardOverlap(): number {
+  return Math.max(useSafeAreaInsets().bottom - BOTTOM_BAR_PADDING, 0);
+}
 
 /** Holds a screen's main action above the home indicator. Children stack unless `flex-row` is set. */
 export function BottomBar({className, ...props}: Omit<ViewProps, 'style'>): ReactElement {

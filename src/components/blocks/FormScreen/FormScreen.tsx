@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {twMerge} from 'tailwind-merge';
-import {BOTTOM_BAR_PADDING, BottomBar} from '@/components/blocks/BottomBar/BottomBar';
+import {BottomBar, useKeyboardOverlap} from '@/components/blocks/BottomBar/BottomBar';
 import {Screen, type ScreenProps} from '@/components/blocks/Screen/Screen';
 
 // Keeps the error line of the focused field visible.
@@ -27,6 +27,7 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -41,7 +42,7 @@ export function FormScreen({
         <View className={twMerge('grow gap-4 px-4 pb-6 pt-2', className)}>{children}</View>
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{opened: Math.max(insets.bottom - BOTTOM_BAR_PADDING, 0)}}>
+        <KeyboardStickyView offset={{opened: keyboardOverlap}}>
           <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </BottomBar>

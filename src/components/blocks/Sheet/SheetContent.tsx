@@ -1,5 +1,9 @@
-import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {memo, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  BottomSheetScrollView,
+  useBottomSheetInternal,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {memo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,6 +18,8 @@ export interface SheetContentProps {
   footer?: ReactNode;
   /** Set to false when the content handles vertical drags itself. */
   isScrollable?: boolean;
+  /** The last child is the only text field: the sheet scrolls to it when the keyboard opens. */
+  endsWithInput?: boolean;
   children?: ReactNode;
 }
 
@@ -22,16 +28,28 @@ function SheetLayout({
   title,
   footer,
   isScrollable = true,
+  endsWithInput = false,
   children,
 }: SheetContentProps): ReactElement {
   const {t} = useTranslation();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, 16);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const {animatedKeyboardState} = useBottomSheetInternal();
+
+  // The library shortens a tall sheet to fit above the keyboard, but keeps its scroll offset.
+  function handleLayout(): void {
+    if (endsWithInput && animatedKeyboardState.get().target !== undefined) {
+      scrollRef.current?.scrollToEnd({animated: false});
+    }
+  }
 
   // The sheet sizes itself to the scroll content alone, so the footer overlaps that content's padding.
   return (
     <>
       <BottomSheetScrollView
+        ref={scrollRef}
+        onLayout={handleLayout}
         scrollEnabled={isScrollable}
         stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"

@@ -3,9 +3,9 @@ import {REPORT_REASONS, reportInputSchema, type ReportTarget} from '@sillage/dom
 import {isEqual} from 'es-toolkit';
 import {randomUUID} from 'expo-crypto';
 import {type ReactElement, useEffect, useState} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller, type FieldErrors, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {z} from 'zod';
 import {Button} from '@/components/blocks/Button/Button';
 import {FieldError} from '@/components/blocks/FieldError/FieldError';
@@ -23,6 +23,13 @@ interface ReportSheetProps {
   /** The sheet is open while there is one. */
   target: ReportTarget | null;
   onClose: () => void;
+}
+
+/** Above the keyboard, the sheet has no room to show the error of a missing `reason`. */
+function handleInvalid({reason}: FieldErrors): void {
+  if (reason) {
+    Keyboard.dismiss();
+  }
 }
 
 export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
@@ -55,12 +62,13 @@ export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
     <Sheet
       isOpen={target !== null}
       onClose={onClose}
+      endsWithInput
       title={t(`safety.report.titles.${target?.type ?? 'member'}`)}
       footer={
         <Button
           label={t('safety.report.send')}
           isBusy={sending.isPending}
-          onPress={() => void handleSubmit(sending.run)()}
+          onPress={() => void handleSubmit(sending.run, handleInvalid)()}
         />
       }
     >

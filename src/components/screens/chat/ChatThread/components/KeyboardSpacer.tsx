@@ -1,17 +1,15 @@
 import type {ReactElement} from 'react';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {BOTTOM_BAR_PADDING} from '@/components/blocks/BottomBar/BottomBar';
+import {useKeyboardOverlap} from '@/components/blocks/BottomBar/BottomBar';
 
-/** Grows with the keyboard under a BottomBar, whose safe-area padding the keyboard may cover. */
+/** Placed under a BottomBar, it grows with the keyboard and so lifts the bar. */
 export function KeyboardSpacer(): ReactElement {
-  const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   // The library reports the height as a negative offset.
   const {height: keyboardOffset} = useReanimatedKeyboardAnimation();
-  const coveredPadding = Math.max(insets.bottom - BOTTOM_BAR_PADDING, 0);
   const style = useAnimatedStyle(() => ({
-    height: Math.max(-keyboardOffset.get() - coveredPadding, 0),
+    height: Math.max(-keyboardOffset.get() - keyboardOverlap, 0),
   }));
 
   return <Animated.View style={style} />;

@@ -1,16 +1,20 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {type ReactElement, type Ref, useCallback} from 'react';
+import {type ReactElement, type RefObject, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import type {MessageRowData, ThreadMessage} from '../buildMessageRows';
+import {BOTTOM_THRESHOLD, useBottomAnchor} from '../hooks/useBottomAnchor';
 import {MessageRow} from './MessageRow';
 
-const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25};
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
+};
 const CONTENT_STYLE = {paddingBottom: 12};
 
 interface MessageListProps {
-  ref: Ref<FlashListRef<MessageRowData>>;
+  ref: RefObject<FlashListRef<MessageRowData> | null>;
   rows: MessageRowData[];
   hasEarlierMessages: boolean;
   isLoadingEarlier: boolean;
@@ -29,6 +33,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const handleLayout = useBottomAnchor(ref);
   const renderItem = useCallback<ListRenderItem<MessageRowData>>(
     ({item}) => <MessageRow {...item} onOpenMenu={onOpenMenu} />,
     [onOpenMenu],
@@ -42,6 +47,7 @@ export function MessageList({
       keyExtractor={({message}) => message.id}
       getItemType={({isOwn}) => (isOwn ? 'own' : 'received')}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onLayout={handleLayout}
       onStartReached={isOnline ? onLoadEarlier : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
