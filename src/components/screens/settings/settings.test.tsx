@@ -1,14 +1,23 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createActivityScenario} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
 import {createMember, type TestMember} from '@tests/support/app/testMembers';
+import {Keyboard, RefreshControl} from 'react-native';
+import {NotificationService} from '@/services/NotificationService/NotificationService';
 
 async function openSettings(member: TestMember, device = createFakeDevice()) {
   renderApp(member, {path: 'profile', device});
   await pressButton(/^Settings/);
   return device;
+}
+
+async function openReportSheet() {
+  const {member, activityId} = await createActivityScenario();
+  renderApp(member, {path: `activities/${activityId}`});
+  await pressButton('More options');
+  await pressButton('Report this activity');
 }
 
 test('shows an edited alias on the Profile tab', async () => {
@@ -49,11 +58,33 @@ test('registers the device once the permission is granted', async () => {
   );
 });
 
+test('shows a failed refresh above the inbox', async () => {
+  const {organiser, member, activityId} = await createActivityScenario();
+  await member.firebase.callFunction('requestParticipation', {activityId});
+  renderApp(organiser, {path: 'inbox'});
+  await screen.findByText('Sunrise on the Semnoz');
+  const fetchPage = jest
+    .spyOn(NotificationService.prototype, 'fetchInboxPage')
+    .mockRejectedValue(new Error('Query failed'));
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  fetchPage.mockRestore();
+});
+
+test('dismisses the keyboard when a report has no reason', async () => {
+  await openReportSheet();
+  await userEvent.paste(await screen.findByLabelText('Details (optional)'), 'It is an advert');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton('Send report');
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
+
 test('sends a report about an activity', async () => {
-  const {member, activityId} = await createActivityScenario();
-  renderApp(member, {path: `activities/${activityId}`});
-  await pressButton('More options');
-  await pressButton('Report this activity');
+  await openReportSheet();
   await userEvent.press(await screen.findByRole('radio', {name: 'Spam or advertising'}));
 
   await pressButton('Send report');

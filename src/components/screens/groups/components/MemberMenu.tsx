@@ -7,7 +7,6 @@ import {SafetyMenu} from '@/components/screens/safety/SafetyMenu/SafetyMenu';
 
 interface MemberMenuProps {
   member: GroupMember;
-
   actions?: SheetAction[];
   isBusy?: boolean;
 }

@@ -8,6 +8,7 @@ import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
 import {PageFooter} from '@/components/screens/common/PageFooter/PageFooter';
+import {QueryErrorBanner} from '@/components/screens/common/QueryErrorBanner/QueryErrorBanner';
 import {QueryPlaceholder} from '@/components/screens/common/QueryPlaceholder/QueryPlaceholder';
 import {useHeader} from '@/hooks/useHeader';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
@@ -45,6 +46,7 @@ export function InboxScreen(): ReactElement {
   return (
     <Screen>
       <OfflineBanner updatedAt={inbox.dataUpdatedAt} className="mx-4 my-2" />
+      {inbox.isRefetchError && <QueryErrorBanner query={inbox} className="mx-4 my-2" />}
       <ListTransition>
         <FlashList
           {...pullToRefresh}

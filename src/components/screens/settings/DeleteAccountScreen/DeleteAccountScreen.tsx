@@ -28,7 +28,6 @@ const EFFECTS = [
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation();
   const {accountService} = useDependencies();
-
   const {openStorePage} = usePremiumStatus();
   const signOut = useSignOut();
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);

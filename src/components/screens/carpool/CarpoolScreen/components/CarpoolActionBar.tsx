@@ -22,7 +22,6 @@ export function CarpoolActionBar({
   const {t} = useTranslation();
   const {carpoolService} = useDependencies();
   const navigation = useNavigation();
-
   const checkOnline = useOnlineGuard();
 
   function buildConfirmation(

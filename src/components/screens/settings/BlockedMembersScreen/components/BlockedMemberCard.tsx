@@ -14,7 +14,6 @@ export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): Re
   const {t} = useTranslation();
   const {safetyService} = useDependencies();
   const {formatDatePattern} = useFormatter();
-
   const userId = useUserId();
   const unblocking = useAction({
     getConfirmation: () => ({
@@ -37,6 +36,7 @@ export function BlockedMemberCard({blockedUser}: {blockedUser: BlockedUser}): Re
             size="small"
             label={t('settings.blocked.unblock')}
             aria-label={t('settings.blocked.unblockMember', {alias})}
+            isBusy={unblocking.isPending}
             onPress={unblocking.run}
           />
         }
