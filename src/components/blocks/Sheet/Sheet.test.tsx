@@ -1,25 +1,31 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {renderBlock} from '@tests/support/renderBlock';
 import {useState} from 'react';
+import {ScrollView} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Sheet} from './Sheet';
 
-function NoteEditor() {
+function NoteEditor({endsWithInput = false}) {
   const [isOpen, setIsOpen] = useState(false);
   const [note, setNote] = useState('');
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Ask to join">
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Ask to join"
+        endsWithInput={endsWithInput}
+      >
         <TextField label="Note" value={note} onChangeText={setNote} />
       </Sheet>
     </>
   );
 }
 
-async function openSheet() {
-  await renderBlock(<NoteEditor />);
+async function openSheet(endsWithInput = false) {
+  await renderBlock(<NoteEditor endsWithInput={endsWithInput} />);
   await userEvent.press(screen.getByRole('button', {name: 'Open'}));
 }
 
@@ -59,3 +65,21 @@ test('updates a controlled input whose state is outside the sheet', async () => 
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Hello');
 });
+
+test.each([
+  {endsWithInput: true, event: 'focus', expectedCount: 1},
+  {endsWithInput: true, event: 'blur', expectedCount: 0},
+  {endsWithInput: false, event: 'focus', expectedCount: 0},
+])(
+  'scrolls to its end $expectedCount times on a resize after $event, with endsWithInput $endsWithInput',
+  async ({endsWithInput, event, expectedCount}) => {
+    await openSheet(endsWithInput);
+    fireEvent(screen.getByLabelText('Note'), event, {nativeEvent: {target: 1}});
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    const scrollToEnd = jest.spyOn(scrollView.instance, 'scrollToEnd').mockClear();
+
+    fireEvent(scrollView, 'layout', {nativeEvent: {layout: {width: 390, height: 400}}});
+
+    expect(scrollToEnd).toHaveBeenCalledTimes(expectedCount);
+  },
+);
