@@ -20,6 +20,7 @@ async function runCommand(): Promise<void> {
   try {
     console.log(await runModerationCommand({clock: systemClock, mailer}, process.argv.slice(2)));
   } finally {
+    mailer.close();
     await deleteApp(app);
   }
 }

@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 
@@ -49,6 +49,24 @@ test('delivers the mail as plain UTF-8 text', async () => {
     subject: MAIL.subject,
     text: `${MAIL.text}\n`,
   });
+});
+
+test('sends consecutive mails over one connection', async () => {
+  const onConnect = jest.fn((_session, callback) => callback());
+  const mailer = await createMailer({onConnect});
+
+  await mailer.sendMail(MAIL);
+  await mailer.sendMail(MAIL);
+
+  expect(onConnect).toHaveBeenCalledTimes(1);
+});
+
+test('reconnects after its idle connection has timed out', async () => {
+  const events = new EventEmitter();
+  const mailer = await createMailer({onClose: () => void events.emit('close')}, 2_000);
+  await Promise.all([once(events, 'close'), mailer.sendMail(MAIL)]);
+
+  await expect(mailer.sendMail(MAIL)).resolves.toBeUndefined();
 });
 
 test('rejects when the server refuses the recipient', async () => {

@@ -4,6 +4,8 @@ import type {Mail, Mailer} from './Mailer';
 
 /** Applies to each SMTP step. nodemailer's defaults are minutes long, and a member is waiting. */
 const DEFAULT_TIMEOUT_MS = 8_000;
+/** An instance's concurrency, so that no mail waits behind one that is timing out. */
+const MAX_CONNECTION_COUNT = 80;
 
 interface SmtpMailerOptions {
   smtpUrl: string;
@@ -11,6 +13,7 @@ interface SmtpMailerOptions {
   timeoutMs?: number;
 }
 
+/** Reuses a connection until it has been idle for `timeoutMs`, which saves the SMTP handshake. */
 export class SmtpMailer implements Mailer {
   private readonly transporter: Transporter;
 
@@ -18,6 +21,9 @@ export class SmtpMailer implements Mailer {
     this.transporter = createTransport(
       {
         url: smtpUrl,
+        pool: true,
+        maxConnections: MAX_CONNECTION_COUNT,
+        maxRequeues: 1,
         dnsTimeout: timeoutMs,
         connectionTimeout: timeoutMs,
         greetingTimeout: timeoutMs,
@@ -29,5 +35,10 @@ export class SmtpMailer implements Mailer {
 
   async sendMail(mail: Mail): Promise<void> {
     await this.transporter.sendMail(mail);
+  }
+
+  /** An idle connection would keep the process running. */
+  close(): void {
+    this.transporter.close();
   }
 }
