@@ -7,7 +7,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 
 import type {Caller, Dependencies} from '../Dependencies';
 import {getActivitiesRef} from '../firestore/references';
-import {runTransaction} from '../firestore/transactions';
+import {findDocument, runTransaction} from '../firestore/transactions';
 import {findGroup, isActiveGroupMember} from '../groups/readGroup';
 import {enqueueNotification} from '../notifications/enqueueNotification';
 import {checkRateLimit} from '../runtime/rateLimits';
@@ -35,12 +35,14 @@ async function assertUnusedIds(
   transaction: Transaction,
   occurrences: ActivityInput[],
 ): Promise<void> {
-  const snapshots = await transaction.getAll(
-    ...occurrences.map(({activityId}) => getActivitiesRef().doc(activityId)),
+  const activities = await Promise.all(
+    occurrences.map(({activityId}) =>
+      findDocument(transaction, getActivitiesRef().doc(activityId)),
+    ),
   );
-  const existing = snapshots.find(({exists}) => exists);
+  const existing = activities.find((activity) => activity !== null);
   if (existing) {
-    throw createRefusal('not_allowed', `${existing.ref.path} already exists`);
+    throw createRefusal('not_allowed', `activities/${existing.id} already exists`);
   }
 }
 

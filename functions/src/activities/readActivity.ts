@@ -2,10 +2,10 @@ import type {Activity, ActivityDetails} from '@sillage/domain/activities/activit
 import type {Precondition, Transaction} from 'firebase-admin/firestore';
 
 import {getActivitiesRef, getActivityDetailsRef} from '../firestore/references';
-import {findDocument, findDocuments} from '../firestore/transactions';
+import {findDocument} from '../firestore/transactions';
 import {createRefusal} from '../runtime/refusals';
 
-export function assertFound<Model>(
+function assertFound<Model>(
   document: Model,
   activityId: string,
 ): asserts document is NonNullable<Model> {
@@ -54,12 +54,10 @@ export async function getOrganisedDocuments(
   activityId: string,
   callerId: string,
 ): Promise<[Activity, ActivityDetails]> {
-  const [activity, details] = await findDocuments(
-    transaction,
-    getActivitiesRef().doc(activityId),
-    getActivityDetailsRef(activityId),
-  );
-  assertFound(activity, activityId);
+  const [activity, details] = await Promise.all([
+    getActivity(transaction, activityId),
+    findDocument(transaction, getActivityDetailsRef(activityId)),
+  ]);
   assertFound(details, activityId);
   assertOrganiser(details.organiserId, activityId, callerId);
   return [activity, details];

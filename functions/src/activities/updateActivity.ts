@@ -9,7 +9,7 @@ import {getRemainingCapacity} from '@sillage/domain/activities/capacity';
 import type {CallableInput} from '@sillage/domain/callables/callables';
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 
-import {requestOfferChecks, readCarpool} from '../carpool/carpoolEffects';
+import {readActiveOffers, requestOfferChecks} from '../carpool/carpoolEffects';
 import type {Caller, Dependencies} from '../Dependencies';
 import {
   getActivitiesRef,
@@ -83,9 +83,9 @@ export async function updateActivity(
       assertValidStart(next, now);
     }
     const changedFields = getChangedFields({...previous, ...details}, {...next, ...meetingPoint});
-    const [participationRefs, carpool] = await Promise.all([
+    const [participationRefs, affectedOffers] = await Promise.all([
       listOutdatedParticipations(transaction, previous, next),
-      requiresCarpoolCheck(changedFields) ? readCarpool(transaction, activityId) : null,
+      requiresCarpoolCheck(changedFields) ? readActiveOffers(transaction, activityId) : [],
     ]);
 
     const {startAt, endAt} = next;
@@ -105,8 +105,6 @@ export async function updateActivity(
         {kind: 'activityEdited', activityId, title, changedFields},
       );
     }
-    if (carpool) {
-      requestOfferChecks(transaction, carpool, next);
-    }
+    requestOfferChecks(transaction, affectedOffers, next);
   });
 }

@@ -66,7 +66,7 @@ test('requestOfferChecks notifies the drivers of active offers only', async () =
   await storeOffer(activity, {status: 'cancelled'});
 
   await applyEffect(activity, (transaction, carpool) =>
-    requestOfferChecks(transaction, carpool, activity),
+    requestOfferChecks(transaction, carpool.offers, activity),
   );
 
   expect(await listNotificationEvents()).toMatchObject([

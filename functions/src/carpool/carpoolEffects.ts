@@ -17,20 +17,27 @@ import {enqueueNotification, toUsers} from '../notifications/enqueueNotification
 
 type ActivitySummary = Pick<Activity, 'id' | 'title'>;
 
+export async function readActiveOffers(
+  transaction: Transaction,
+  activityId: string,
+): Promise<CarpoolOffer[]> {
+  const {docs} = await transaction.get(
+    getCarpoolOffersRef(activityId).where('status', '==', 'active'),
+  );
+  return docs.map((snapshot) => snapshot.data());
+}
+
 /** The active offers with their requested and confirmed seats, for a transaction's read phase. */
 export async function readCarpool(transaction: Transaction, activityId: string): Promise<Carpool> {
   const [offers, seats] = await Promise.all([
-    transaction.get(getCarpoolOffersRef(activityId).where('status', '==', 'active')),
+    readActiveOffers(transaction, activityId),
     transaction.get(
       getCollectionGroup('seats', carpoolSeatSchema)
         .where('activityId', '==', activityId)
         .where('status', 'in', ACTIVE_SEAT_STATUSES),
     ),
   ]);
-  return {
-    offers: offers.docs.map((snapshot) => snapshot.data()),
-    seats: seats.docs.map((snapshot) => snapshot.data()),
-  };
+  return {offers, seats: seats.docs.map((snapshot) => snapshot.data())};
 }
 
 export function enqueueCarpoolNotification(
@@ -146,9 +153,9 @@ export function releaseMemberCarpool(
 /** For a change of the activity's start time or meeting point. */
 export function requestOfferChecks(
   transaction: Transaction,
-  carpool: Carpool,
+  offers: CarpoolOffer[],
   activity: ActivitySummary,
 ): void {
-  const driverIds = carpool.offers.map(({driverId}) => driverId);
+  const driverIds = offers.map(({driverId}) => driverId);
   enqueueCarpoolNotification(transaction, activity, 'offerNeedsCheck', driverIds);
 }

@@ -4,9 +4,10 @@ import type {Carpool} from '@sillage/domain/carpool/carpoolRules';
 import {isAccepted} from '@sillage/domain/participations/participationRules';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {assertFound} from '../activities/readActivity';
-import {getActivitiesRef, getCarpoolOffersRef, getParticipationsRef} from '../firestore/references';
-import {findDocuments} from '../firestore/transactions';
+import {getActivity} from '../activities/readActivity';
+import {getCarpoolOffersRef} from '../firestore/references';
+import {findDocument} from '../firestore/transactions';
+import {findParticipation} from '../participations/readParticipation';
 import {createRefusal} from '../runtime/refusals';
 import {readCarpool} from './carpoolEffects';
 
@@ -24,19 +25,15 @@ export async function readCarpoolContext(
   callerId: string,
   {activityId, offerId}: {activityId: string; offerId: string},
 ): Promise<CarpoolContext> {
-  const [[activity, participation, offer], carpool] = await Promise.all([
-    findDocuments(
-      transaction,
-      getActivitiesRef().doc(activityId),
-      getParticipationsRef(activityId).doc(callerId),
-      getCarpoolOffersRef(activityId).doc(offerId),
-    ),
-    readCarpool(transaction, activityId),
+  const [activity, participation, offer] = await Promise.all([
+    getActivity(transaction, activityId),
+    findParticipation(transaction, activityId, callerId),
+    findDocument(transaction, getCarpoolOffersRef(activityId).doc(offerId)),
   ]);
-  assertFound(activity, activityId);
   if (!participation || !isAccepted(participation)) {
     throw createRefusal('not_allowed', `The caller is not accepted in activities/${activityId}`);
   }
+  const carpool = await readCarpool(transaction, activityId);
   return {activity, carpool, offer, callerAlias: participation.alias};
 }
 

@@ -1,29 +1,46 @@
-import {type DocumentReference, getFirestore, type Transaction} from 'firebase-admin/firestore';
+import DataLoader from 'dataloader';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  getFirestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 /** The default of 5 is too few when many members act on one activity at once. */
 const MAX_ATTEMPTS = 12;
 
+type DocumentLoader = DataLoader<DocumentReference<unknown>, DocumentSnapshot<unknown>, string>;
+
+const loaders = new WeakMap<Transaction, DocumentLoader>();
+
+function getLoader(transaction: Transaction): DocumentLoader {
+  const loader: DocumentLoader =
+    loaders.get(transaction) ??
+    new DataLoader((references) => transaction.getAll(...references), {
+      cacheKeyFn: ({path}) => path,
+    });
+  loaders.set(transaction, loader);
+  return loader;
+}
+
 export function runTransaction<Result>(
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return getFirestore().runTransaction(update, {maxAttempts: MAX_ATTEMPTS});
+  return getFirestore().runTransaction(
+    (transaction) => {
+      // The SDK passes the same `transaction` to each attempt, and a retry must read again.
+      loaders.delete(transaction);
+      return update(transaction);
+    },
+    {maxAttempts: MAX_ATTEMPTS},
+  );
 }
 
+/** Concurrent calls share one request, and a transaction reads each document once. */
 export async function findDocument<Model>(
   transaction: Transaction,
   reference: DocumentReference<Model>,
 ): Promise<Model | null> {
-  const snapshot = await transaction.get(reference);
+  const snapshot = (await getLoader(transaction).load(reference)) as DocumentSnapshot<Model>;
   return snapshot.data() ?? null;
-}
-
-/** Reads several documents in one request. */
-export async function findDocuments<Models extends unknown[]>(
-  transaction: Transaction,
-  ...references: {[Index in keyof Models]: DocumentReference<Models[Index]>}
-): Promise<{[Index in keyof Models]: Models[Index] | null}> {
-  const snapshots = await transaction.getAll(...references);
-  return snapshots.map((snapshot) => snapshot.data() ?? null) as {
-    [Index in keyof Models]: Models[Index] | null;
-  };
 }

@@ -5,15 +5,11 @@ import {getAdmissionRefusal} from '@sillage/domain/participations/participationR
 import type {User} from '@sillage/domain/users/user';
 import type {Precondition, Transaction} from 'firebase-admin/firestore';
 
-import {
-  getActivitiesRef,
-  getBlockedUsersRef,
-  getParticipationsRef,
-  getUsersRef,
-} from '../firestore/references';
-import {findDocuments} from '../firestore/transactions';
+import {getActivitiesRef, getParticipationsRef, getUsersRef} from '../firestore/references';
+import {findDocument} from '../firestore/transactions';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
 import {createRefusal} from '../runtime/refusals';
+import {hasBlocked} from '../safety/hasBlocked';
 import {buildAcceptance} from './participationDocuments';
 
 export function assertAdmissionOpen(activity: Activity, now: Date): void {
@@ -29,13 +25,12 @@ export async function findEligibleRequester(
   organiserId: string,
   requesterId: string,
 ): Promise<User | null> {
-  const [requester, blockOfRequester, blockOfOrganiser] = await findDocuments(
-    transaction,
-    getUsersRef().doc(requesterId),
-    getBlockedUsersRef(organiserId).doc(requesterId),
-    getBlockedUsersRef(requesterId).doc(organiserId),
-  );
-  return blockOfRequester || blockOfOrganiser ? null : requester;
+  const [requester, isRequesterBlocked, isOrganiserBlocked] = await Promise.all([
+    findDocument(transaction, getUsersRef().doc(requesterId)),
+    hasBlocked(transaction, organiserId, requesterId),
+    hasBlocked(transaction, requesterId, organiserId),
+  ]);
+  return isRequesterBlocked || isOrganiserBlocked ? null : requester;
 }
 
 export function applyAcceptances(

@@ -1,12 +1,13 @@
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {getBlockedUsersRef} from '../firestore/references';
+import {findDocument} from '../firestore/transactions';
 
 export async function hasBlocked(
   transaction: Transaction,
   blockerId: string,
   blockedUserId: string,
 ): Promise<boolean> {
-  const snapshot = await transaction.get(getBlockedUsersRef(blockerId).doc(blockedUserId));
-  return snapshot.exists;
+  const block = await findDocument(transaction, getBlockedUsersRef(blockerId).doc(blockedUserId));
+  return block !== null;
 }
