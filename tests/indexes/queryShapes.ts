@@ -72,11 +72,6 @@ export const QUERIES_BY_FILE: Record<string, FileQueries> = {
     inCollection('participations', 'status ==', 'createdAt asc'),
   ),
   canSeeAlias: declareQueries(1, inCollection('messages', 'senderId ==')),
-  carpoolEffects: declareQueries(
-    3,
-    inCollection('carpoolOffers', 'status =='),
-    inGroup('seats', 'activityId ==', 'status in'),
-  ),
   detachOutings: declareQueries(1, inCollection('activities', 'groupId ==')),
   eraseAccount: declareQueries(
     2,
@@ -112,6 +107,14 @@ export const QUERIES_BY_FILE: Record<string, FileQueries> = {
     2,
     inCollection('participations', 'status in'),
     inCollection('members', 'status =='),
+  ),
+  readCarpool: declareQueries(
+    5,
+    inCollection('carpoolOffers', 'status =='),
+    inCollection('carpoolOffers', 'status ==', 'driverId =='),
+    inCollection('seats', 'status in'),
+    inGroup('seats', 'activityId ==', 'status in'),
+    inGroup('seats', 'activityId ==', 'userId =='),
   ),
   readOutingRequests: declareQueries(1, inGroup('participations', 'userId ==', 'status ==')),
   redeliverNotifications: declareQueries(

@@ -1,7 +1,8 @@
 import type {Activity} from '@sillage/domain/activities/activity';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {cancelAllOffers, readCarpool} from '../carpool/carpoolEffects';
+import {cancelAllOffers} from '../carpool/carpoolEffects';
+import {readCarpool} from '../carpool/readCarpool';
 import {getActivitiesRef} from '../firestore/references';
 import {enqueueNotification} from '../notifications/enqueueNotification';
 import {getOpenActivitiesRef} from './freeLimit';

@@ -9,7 +9,8 @@ import {getRemainingCapacity} from '@sillage/domain/activities/capacity';
 import type {CallableInput} from '@sillage/domain/callables/callables';
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 
-import {readActiveOffers, requestOfferChecks} from '../carpool/carpoolEffects';
+import {requestOfferChecks} from '../carpool/carpoolEffects';
+import {readActiveOffers} from '../carpool/readCarpool';
 import type {Caller, Dependencies} from '../Dependencies';
 import {
   getActivitiesRef,

@@ -11,12 +11,8 @@ import {
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {runTransaction} from '../firestore/transactions';
-import {
-  cancelAllOffers,
-  readCarpool,
-  releaseMemberCarpool,
-  requestOfferChecks,
-} from './carpoolEffects';
+import {cancelAllOffers, releaseMemberCarpool, requestOfferChecks} from './carpoolEffects';
+import {readCarpool} from './readCarpool';
 
 setUpBackend();
 

@@ -1,44 +1,13 @@
 import type {Activity} from '@sillage/domain/activities/activity';
-import {
-  type CarpoolOffer,
-  type CarpoolSeat,
-  carpoolSeatSchema,
-} from '@sillage/domain/carpool/carpool';
-import {
-  ACTIVE_SEAT_STATUSES,
-  type Carpool,
-  findDriverOffer,
-} from '@sillage/domain/carpool/carpoolRules';
+import type {CarpoolOffer, CarpoolSeat} from '@sillage/domain/carpool/carpool';
+import {type Carpool, findDriverOffer} from '@sillage/domain/carpool/carpoolRules';
 import type {NotificationKind} from '@sillage/domain/notifications/notification';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 
-import {getCarpoolOffersRef, getCarpoolSeatsRef, getCollectionGroup} from '../firestore/references';
+import {getCarpoolOffersRef, getCarpoolSeatsRef} from '../firestore/references';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
 
 type ActivitySummary = Pick<Activity, 'id' | 'title'>;
-
-export async function readActiveOffers(
-  transaction: Transaction,
-  activityId: string,
-): Promise<CarpoolOffer[]> {
-  const {docs} = await transaction.get(
-    getCarpoolOffersRef(activityId).where('status', '==', 'active'),
-  );
-  return docs.map((snapshot) => snapshot.data());
-}
-
-/** The active offers with their requested and confirmed seats, for a transaction's read phase. */
-export async function readCarpool(transaction: Transaction, activityId: string): Promise<Carpool> {
-  const [offers, seats] = await Promise.all([
-    readActiveOffers(transaction, activityId),
-    transaction.get(
-      getCollectionGroup('seats', carpoolSeatSchema)
-        .where('activityId', '==', activityId)
-        .where('status', 'in', ACTIVE_SEAT_STATUSES),
-    ),
-  ]);
-  return {offers, seats: seats.docs.map((snapshot) => snapshot.data())};
-}
 
 export function enqueueCarpoolNotification(
   transaction: Transaction,

@@ -1,5 +1,6 @@
 import {dependencies, listNotificationEvents, setUpBackend} from '@tests/support/backend';
 import {
+  DEPARTURE,
   getSeatStatus,
   getStoredOffer,
   storeCarpool,
@@ -11,6 +12,7 @@ import {range} from 'es-toolkit';
 
 import {cancelCarpoolSeat} from './cancelCarpoolSeat';
 import {confirmCarpoolSeat} from './confirmCarpoolSeat';
+import {createCarpoolOffer} from './createCarpoolOffer';
 import {declineCarpoolSeat} from './declineCarpoolSeat';
 import {requestCarpoolSeat} from './requestCarpoolSeat';
 
@@ -162,6 +164,21 @@ describe('confirmCarpoolSeat', () => {
     );
     expect(reasons).toEqual(['already_seated']);
     expect(statuses.sort()).toEqual(['cancelled', 'confirmed']);
+  });
+
+  test('refuses one of a confirmation and a concurrent offer by its rider', async () => {
+    const {activity, driver, rider, input} = await storeSeatRequest();
+
+    const reasons = await listRefusalReasons([
+      confirmCarpoolSeat(dependencies, driver, input),
+      createCarpoolOffer(dependencies, rider, {
+        ...DEPARTURE,
+        activityId: activity.id,
+        offerId: 'own',
+      }),
+    ]);
+
+    expect(reasons).toEqual([expect.stringMatching(/^already_(driving|seated)$/)]);
   });
 });
 

@@ -9,10 +9,11 @@ import {getCarpoolOffersRef} from '../firestore/references';
 import {findDocument} from '../firestore/transactions';
 import {findParticipation} from '../participations/readParticipation';
 import {createRefusal} from '../runtime/refusals';
-import {readCarpool} from './carpoolEffects';
+import {readMemberCarpool} from './readCarpool';
 
 interface CarpoolContext {
   activity: Activity;
+  /** What concerns the rider that the input names, or else the caller. */
   carpool: Carpool;
   callerAlias: string;
   /** The offer that the input names, whatever its status. */
@@ -23,7 +24,7 @@ interface CarpoolContext {
 export async function readCarpoolContext(
   transaction: Transaction,
   callerId: string,
-  {activityId, offerId}: {activityId: string; offerId: string},
+  {activityId, offerId, userId = callerId}: {activityId: string; offerId: string; userId?: string},
 ): Promise<CarpoolContext> {
   const [activity, participation, offer] = await Promise.all([
     getActivity(transaction, activityId),
@@ -33,7 +34,7 @@ export async function readCarpoolContext(
   if (!participation || !isAccepted(participation)) {
     throw createRefusal('not_allowed', `The caller is not accepted in activities/${activityId}`);
   }
-  const carpool = await readCarpool(transaction, activityId);
+  const carpool = await readMemberCarpool(transaction, activityId, userId);
   return {activity, carpool, offer, callerAlias: participation.alias};
 }
 

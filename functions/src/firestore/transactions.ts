@@ -3,6 +3,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   getFirestore,
+  type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
 
@@ -43,4 +44,12 @@ export async function findDocument<Model>(
 ): Promise<Model | null> {
   const snapshot = (await getLoader(transaction).load(reference)) as DocumentSnapshot<Model>;
   return snapshot.data() ?? null;
+}
+
+export async function listDocuments<Model>(
+  transaction: Transaction,
+  query: Query<Model>,
+): Promise<Model[]> {
+  const {docs} = await transaction.get(query);
+  return docs.map((snapshot) => snapshot.data());
 }

@@ -34,13 +34,11 @@ async function listEligibleGroupMembers(
   const members: User[] = [];
   for (const requests of chunk(pending.docs, CONCURRENT_REQUESTER_COUNT)) {
     const requesters = await Promise.all(
-      requests.map(async ({id: userId}) => {
-        const [isGroupMember, requester] = await Promise.all([
-          isActiveGroupMember(transaction, activity.groupId, userId),
-          findEligibleRequester(transaction, organiserId, userId),
-        ]);
-        return isGroupMember ? requester : null;
-      }),
+      requests.map(async ({id: userId}) =>
+        (await isActiveGroupMember(transaction, activity.groupId, userId))
+          ? findEligibleRequester(transaction, organiserId, userId)
+          : null,
+      ),
     );
     members.push(...compact(requesters));
     if (members.length >= capacity) {

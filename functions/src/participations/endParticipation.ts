@@ -4,7 +4,8 @@ import {getCapacityStatus} from '@sillage/domain/activities/capacity';
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {findOrganiserId} from '../activities/readActivity';
-import {readCarpool, releaseMemberCarpool} from '../carpool/carpoolEffects';
+import {releaseMemberCarpool} from '../carpool/carpoolEffects';
+import {readMemberCarpool} from '../carpool/readCarpool';
 import {getActivitiesRef, getParticipationsRef} from '../firestore/references';
 import {enqueueNotification, toUsers} from '../notifications/enqueueNotification';
 
@@ -27,7 +28,7 @@ export async function endParticipation(
   const {id: activityId, title, maxParticipants} = activity;
   const [organiserId, carpool] = await Promise.all([
     findOrganiserId(transaction, activityId),
-    readCarpool(transaction, activityId),
+    readMemberCarpool(transaction, activityId, userId),
   ]);
 
   const acceptedCount = activity.acceptedCount - 1;
