@@ -36,13 +36,26 @@ const AREA = {
   timeZone: 'Europe/Paris',
 };
 
+interface ScenarioIds {
+  activityId: string;
+  groupId: string;
+  organiserId: string;
+}
+
+function createIds(): ScenarioIds {
+  return {activityId: randomUUID(), groupId: randomUUID(), organiserId: randomUUID()};
+}
+
 /** One group outing with a member in each role, so that every callable has something to act on. */
-export function buildScenario(now: Date) {
-  const activityId = randomUUID();
+export function buildScenario(now: Date, {activityId, groupId, organiserId} = createIds()) {
   const startAt = addDays(now, 3);
   const users = {
     /** Also the group's admin. */
-    organiser: buildUser({premiumUntil: addDays(now, 30), pushId: `ios:${activityId}`}),
+    organiser: buildUser({
+      id: organiserId,
+      premiumUntil: addDays(now, 30),
+      pushId: `ios:${activityId}`,
+    }),
     driver: buildUser(),
     /** Has asked the driver for a seat. */
     rider: buildUser(),
@@ -57,7 +70,7 @@ export function buildScenario(now: Date) {
     users,
     activityId,
     offerId: randomUUID(),
-    groupId: randomUUID(),
+    groupId,
     activityPayload: buildActivityPayload({activityId, startAt: startAt.toISOString()}),
     departure: {
       fromLabel: 'Annecy station',
@@ -134,8 +147,11 @@ export async function storeProfiles({users}: Scenario): Promise<void> {
   await batch.commit();
 }
 
-export async function storeScenario(dependencies: Dependencies): Promise<Scenario> {
-  const scenario = buildScenario(dependencies.clock.getNow());
+export async function storeScenario(
+  dependencies: Dependencies,
+  ids?: ScenarioIds,
+): Promise<Scenario> {
+  const scenario = buildScenario(dependencies.clock.getNow(), ids);
   const batch = getFirestore().batch();
   writeGroup(batch, scenario);
   writeOuting(batch, scenario);
