@@ -7,8 +7,9 @@ import {
 } from '@tests/support/app/activityActions';
 import {openCreateForm, typeText} from '@tests/support/app/activityFormActions';
 import {createClub} from '@tests/support/app/groupActions';
+import {pressButton} from '@tests/support/app/pressButton';
 import {createFakeDevice, renderApp} from '@tests/support/app/renderApp';
-import {createMember} from '@tests/support/app/testMembers';
+import {createMember, signInWithoutProfile} from '@tests/support/app/testMembers';
 import {uniq} from 'es-toolkit';
 import {ChatService} from '@/services/ChatService/ChatService';
 
@@ -33,6 +34,13 @@ function trackRenders(): () => string[] {
     );
 }
 
+/** Registering a push token would change the profile, and so render its readers, at any time. */
+function createDeviceWithoutPush() {
+  const device = createFakeDevice();
+  device.push.permission = 'denied';
+  return device;
+}
+
 /** Nora has the chat open, with one message from Camille. */
 async function renderChat() {
   const {organiser, member, activityId} = await createActivityScenario();
@@ -53,10 +61,7 @@ describe('the activity form', () => {
 
   /** Opens the form with the inputs of a free-text sport and of a training plan shown. */
   async function renderExpandedForm() {
-    // Registering a push token would change the profile, and so render its readers, at any time.
-    const device = createFakeDevice();
-    device.push.permission = 'denied';
-    renderApp(await createMember(), {device});
+    renderApp(await createMember(), {device: createDeviceWithoutPush()});
     await openCreateForm();
     fireEvent.press(screen.getByRole('radio', {name: 'Other sport'}));
     fireEvent.press(screen.getByRole('radio', {name: 'Training'}));
@@ -94,6 +99,52 @@ describe('the activity form', () => {
 
     expect(listRenders()).toEqual(expected);
   });
+});
+
+test('the first keystroke in the group form renders only its field and the header', async () => {
+  renderApp(await createMember(), {path: 'groups', device: createDeviceWithoutPush()});
+  fireEvent.press((await screen.findAllByRole('button', {name: 'Create a group'}))[0]);
+  await screen.findByLabelText('Name');
+  const listRenders = trackRenders();
+
+  typeText('Name', 'L');
+
+  expect(listRenders()).toEqual(['Name', 'New group']);
+});
+
+test('the first keystroke in Edit profile renders only its field and the header', async () => {
+  renderApp(await createMember(), {path: 'profile', device: createDeviceWithoutPush()});
+  await pressButton('Edit profile');
+  await screen.findByLabelText('Phone (optional)');
+  const listRenders = trackRenders();
+
+  typeText('Phone (optional)', '0');
+
+  expect(listRenders()).toEqual(['Phone (optional)', 'Edit profile']);
+});
+
+test('the first keystroke in the profile setup renders only its field and Sign out', async () => {
+  renderApp(await signInWithoutProfile());
+  await screen.findByLabelText('Phone (optional)');
+  const listRenders = trackRenders();
+
+  typeText('Phone (optional)', '0');
+
+  expect(listRenders()).toEqual(['Sign out', 'Phone (optional)']);
+});
+
+test('the first change in the offer form renders no other field', async () => {
+  const {organiser, activityId} = await createActivityScenario();
+  const path = `activities/${activityId}/carpool`;
+  renderApp(organiser, {path, device: createDeviceWithoutPush()});
+  await pressButton('Offer a ride');
+  const increaseButton = await screen.findByRole('button', {name: /^Increase/});
+  const listRenders = trackRenders();
+
+  await act(async () => fireEvent.press(increaseButton));
+
+  expect(listRenders()).toContain('Seats');
+  expect(listRenders()).not.toContain('Departure time');
 });
 
 test('typing in the composer renders no message', async () => {

@@ -1,15 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {groupInputSchema} from '@sillage/domain/groups/group';
 import {useQueryClient} from '@tanstack/react-query';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
 import {Landscape} from '@/components/blocks/Landscape/Landscape';
+import {
+  DiscardGuard,
+  type DiscardGuardRef,
+} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {FormTextField} from '@/components/screens/common/FormTextField/FormTextField';
 import {useAction} from '@/hooks/useAction';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {usePremiumGate} from '@/hooks/usePremiumGate';
 import {useShowFormError} from '@/hooks/useShowFormError';
 import {getCoverPalette} from '@/theme/identityColors';
@@ -42,15 +45,11 @@ export function GroupForm({
   const {t} = useTranslation();
   const queryClient = useQueryClient();
 
-  const {control, formState, handleSubmit, setError} = useForm<
-    GroupFormValues,
-    unknown,
-    GroupInput
-  >({
+  const {control, handleSubmit, setError} = useForm<GroupFormValues, unknown, GroupInput>({
     resolver: zodResolver(groupInputSchema),
     defaultValues,
   });
-  const leaveSavedForm = useDiscardGuard(formState.isDirty);
+  const guardRef = useRef<DiscardGuardRef>(null);
   const showFormError = useShowFormError(setError, ERROR_FIELD_NAMES);
 
   const saving = useAction({
@@ -58,7 +57,7 @@ export function GroupForm({
     successMessage,
     onSuccess() {
       invalidateGroupLists(queryClient);
-      leaveSavedForm(onSaved);
+      guardRef.current?.leaveSavedForm(onSaved);
     },
     onError: handleError,
   });
@@ -75,6 +74,7 @@ export function GroupForm({
 
   return (
     <FormScreen footer={<Button label={submitLabel} isBusy={saving.isPending} onPress={submit} />}>
+      <DiscardGuard control={control} ref={guardRef} />
       {notice || (
         <Landscape
           palette={getCoverPalette(defaultValues.groupId)}

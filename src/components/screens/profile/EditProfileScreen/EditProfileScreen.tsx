@@ -1,9 +1,12 @@
 import type {ProfileInput} from '@sillage/domain/users/profileInput';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  DiscardGuard,
+  type DiscardGuardRef,
+} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useHeader} from '@/hooks/useHeader';
 import {useProfile} from '@/hooks/useProfile';
 import type {ScreenProps} from '@/routes/routeParams';
@@ -15,13 +18,18 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>): Rea
   const {profileService} = useDependencies();
   const profile = useProfile();
   const form = useProfileForm(profile);
-  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const guardRef = useRef<DiscardGuardRef>(null);
   const saving = useAction({
     perform: (input: ProfileInput) => profileService.updateProfile(profile.id, input),
     successMessage: t('profile.saved'),
-    onSuccess: () => leaveSavedForm(() => navigation.goBack()),
+    onSuccess: () => guardRef.current?.leaveSavedForm(() => navigation.goBack()),
   });
   useHeader({title: t('profile.edit')});
 
-  return <ProfileForm form={form} saving={saving} />;
+  return (
+    <>
+      <DiscardGuard control={form.control} ref={guardRef} />
+      <ProfileForm form={form} saving={saving} />
+    </>
+  );
 }

@@ -12,6 +12,7 @@ import {FormScreen} from '@/components/blocks/FormScreen/FormScreen';
 import {SportIcon} from '@/components/blocks/SportIcon/SportIcon';
 import {Stepper} from '@/components/blocks/Stepper/Stepper';
 import {Text} from '@/components/blocks/Text/Text';
+import {DiscardGuard} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {useFormatter} from '@/hooks/useFormatter';
 import {useOfferForm} from '../hooks/useOfferForm';
 import {DepartureField} from './DepartureField';
@@ -26,7 +27,7 @@ interface OfferFormProps {
 export function OfferForm({activity, offer}: OfferFormProps): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime, formatFieldError} = useFormatter();
-  const {form, submit, isSaving} = useOfferForm(activity, offer);
+  const {form, guardRef, submit, isSaving} = useOfferForm(activity, offer);
 
   return (
     <FormScreen
@@ -38,6 +39,7 @@ export function OfferForm({activity, offer}: OfferFormProps): ReactElement {
         />
       }
     >
+      <DiscardGuard control={form.control} ref={guardRef} />
       <Card className="flex-row items-center gap-3">
         <SportIcon sport={activity.sport} />
         <View className="flex-1">

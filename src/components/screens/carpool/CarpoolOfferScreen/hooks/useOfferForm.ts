@@ -6,13 +6,13 @@ import {getDepartAtError, getSeatCountError} from '@sillage/domain/carpool/carpo
 import {subMinutes} from 'date-fns';
 import {pick} from 'es-toolkit';
 import {randomUUID} from 'expo-crypto';
-import {useState} from 'react';
+import {type Ref, useRef, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
+import type {DiscardGuardRef} from '@/components/screens/common/DiscardGuard/DiscardGuard';
 import {useAction} from '@/hooks/useAction';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useShowFormError} from '@/hooks/useShowFormError';
 
 const DEFAULT_SEAT_COUNT = 3;
@@ -23,6 +23,7 @@ export type OfferValues = z.infer<typeof carpoolOfferInputSchema>;
 
 interface OfferFormController {
   form: UseFormReturn<OfferValues>;
+  guardRef: Ref<DiscardGuardRef>;
   submit: () => void;
   isSaving: boolean;
 }
@@ -67,16 +68,21 @@ export function useOfferForm(activity: Activity, offer: CarpoolOffer | null): Of
     }
   });
   const form = useForm({resolver: zodResolver(schema), defaultValues, mode: 'onChange'});
-  const leaveSavedForm = useDiscardGuard(form.formState.isDirty);
+  const guardRef = useRef<DiscardGuardRef>(null);
   const showFormError = useShowFormError(form.setError, ERROR_FIELD_NAMES);
 
   const saving = useAction({
     perform: (values: OfferValues) =>
       offer ? carpoolService.updateOffer(values) : carpoolService.createOffer(values),
     successMessage: t(offer ? 'carpool.form.saved' : 'carpool.form.published'),
-    onSuccess: () => leaveSavedForm(() => navigation.goBack()),
+    onSuccess: () => guardRef.current?.leaveSavedForm(() => navigation.goBack()),
     onError: showFormError,
   });
 
-  return {form, submit: () => void form.handleSubmit(saving.run)(), isSaving: saving.isPending};
+  return {
+    form,
+    guardRef,
+    submit: () => void form.handleSubmit(saving.run)(),
+    isSaving: saving.isPending,
+  };
 }
