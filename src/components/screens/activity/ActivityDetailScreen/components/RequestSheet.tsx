@@ -43,6 +43,7 @@ export function RequestSheet({activityId, isOpen, onClose}: RequestSheetProps): 
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      endsWithInput
       title={t('activity.actions.request')}
       footer={
         <Button

@@ -32,6 +32,7 @@ export function OtherSportSheet({isOpen, onAdd, onClose}: OtherSportSheetProps):
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      endsWithInput
       title={t('profile.form.otherSport.title')}
       footer={<Button label={t('profile.form.otherSport.add')} onPress={handleAdd} />}
     >
