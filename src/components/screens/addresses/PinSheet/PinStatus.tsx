@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Banner} from '@/components/blocks/Banner/Banner';
+import {LiveRegion} from '@/components/blocks/LiveRegion/LiveRegion';
 import {Text} from '@/components/blocks/Text/Text';
 import {getErrorReason} from '@/utils/errors/readError';
 
@@ -39,13 +39,13 @@ export function PinStatus({
     );
   }
   return (
-    <View aria-live="polite" className="gap-0.5 px-1">
+    <LiveRegion announcement={commune} className="gap-0.5 px-1">
       <Text variant="cardTitle" color={commune ? 'foreground' : 'muted'} numberOfLines={1}>
         {commune ?? t(hasPoint ? 'addresses.pin.searching' : 'addresses.pin.noPoint')}
       </Text>
       <Text variant="caption" color="muted">
         {t('addresses.pin.hint')}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

@@ -28,7 +28,6 @@ export function PaceTile({form}: {form: ActivityFormApi}): ReactElement {
   return (
     <View
       accessible
-      aria-live="polite"
       className={twMerge(
         'min-h-[50px] min-w-[72px] items-center justify-center rounded-input px-2',
         pace ? 'bg-highlight' : 'bg-field',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {LiveRegion} from '@/components/blocks/LiveRegion/LiveRegion';
 import {Text} from '@/components/blocks/Text/Text';
 import {SHADOWS} from '@/theme/shadows';
 import type {PinSelection} from '../../hooks/usePinSelection';
@@ -23,6 +24,7 @@ export function PinCard({selection, referencePoint}: PinCardProps): ReactElement
   if (!activity) {
     return null;
   }
+  const positionLabel = t('discover.map.stackPosition', {position: index + 1, stackSize});
   return (
     <Animated.View entering={ENTERING}>
       <ResultCard activity={activity} referencePoint={referencePoint} isFloating />
@@ -34,9 +36,11 @@ export function PinCard({selection, referencePoint}: PinCardProps): ReactElement
             label={t('discover.map.previous')}
             onPress={() => moveSelection(-1)}
           />
-          <Text variant="label" aria-live="polite" className="flex-1 text-center">
-            {t('discover.map.stackPosition', {position: index + 1, stackSize})}
-          </Text>
+          <LiveRegion announcement={positionLabel} className="flex-1">
+            <Text variant="label" className="text-center">
+              {positionLabel}
+            </Text>
+          </LiveRegion>
           <IconButton
             icon="chevron-right"
             label={t('discover.map.next')}
