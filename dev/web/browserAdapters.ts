@@ -26,6 +26,8 @@ export const browserShareSheet: ShareSheet = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no copy in the app.
+  async eraseSharedFiles() {},
 };
 
 export const browserNetwork: NetworkMonitor = {

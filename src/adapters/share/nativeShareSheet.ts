@@ -13,4 +13,11 @@ export const nativeShareSheet: ShareSheet = {
     file.write(json);
     await shareAsync(file.uri, {mimeType: 'application/json', UTI: 'public.json'});
   },
+  async eraseSharedFiles() {
+    for (const entry of Paths.cache.list()) {
+      if (entry.name.endsWith('.json')) {
+        entry.delete();
+      }
+    }
+  },
 };

@@ -30,7 +30,11 @@ export function createFakeDevice() {
     location: new FakeLocation(),
     network: new FakeNetwork(),
     push: new FakePushReceiver(),
-    shareSheet: {shareText: jest.fn(async () => {}), shareJsonFile: jest.fn(async () => {})},
+    shareSheet: {
+      shareText: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      eraseSharedFiles: jest.fn(async () => {}),
+    },
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
   };
