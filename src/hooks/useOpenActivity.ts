@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Activity} from '@sillage/domain/activities/activity';
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
-import {getActivityKey} from '@/cache/queryKeys';
+import {cacheCardActivity} from '@/cache/activityCache';
 
 /** Opens the detail screen with the card's data, so that its first frame has content. */
 export function useOpenActivity(): (activity: Activity) => void {
@@ -11,11 +11,7 @@ export function useOpenActivity(): (activity: Activity) => void {
 
   return useCallback(
     (activity) => {
-      queryClient.setQueryData<Activity | null>(getActivityKey(activity.id), (cachedActivity) =>
-        cachedActivity && cachedActivity.updatedAt >= activity.updatedAt
-          ? cachedActivity
-          : activity,
-      );
+      cacheCardActivity(queryClient, activity);
       navigation.navigate('ActivityDetail', {activityId: activity.id});
     },
     [navigation, queryClient],

@@ -47,7 +47,8 @@ export function GroupScreen({navigation, route}: ScreenProps<'Group'>): ReactEle
       <GroupPage
         key={groupId}
         group={group}
-        membershipQuery={membershipQuery}
+        updatedAt={groupQuery.dataUpdatedAt}
+        membership={membershipQuery.data}
         onDelete={deletion.run}
       />
     );

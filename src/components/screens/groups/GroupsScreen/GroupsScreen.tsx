@@ -5,7 +5,6 @@ import {parseGroupSearch} from '@sillage/domain/groups/groupSearch';
 import {useQueryClient} from '@tanstack/react-query';
 import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getGroupKey} from '@/cache/queryKeys';
 import {Button} from '@/components/blocks/Button/Button';
 import {ListTransition} from '@/components/blocks/ListTransition/ListTransition';
 import {RowSkeleton} from '@/components/blocks/RowSkeleton/RowSkeleton';
@@ -18,6 +17,7 @@ import {useMyGroups} from '@/hooks/useMyGroups';
 import {useOnlineGuard} from '@/hooks/useOnlineGuard';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
 import {loadNextPage} from '@/utils/paging';
+import {cacheCardGroup} from '../groupCache';
 import {GroupCard} from './components/GroupCard';
 import {GroupSearchField} from './components/GroupSearchField';
 import {MyGroupCard} from './components/MyGroupCard';
@@ -47,7 +47,7 @@ export function GroupsScreen(): ReactElement {
   const openGroup = useCallback(
     (group: Group) => {
       // The page's first frame then has content.
-      queryClient.setQueryData<Group | null>(getGroupKey(group.id), (cached) => cached ?? group);
+      cacheCardGroup(queryClient, group);
       navigation.navigate('Group', {groupId: group.id});
     },
     [navigation, queryClient],

@@ -10,7 +10,6 @@ import {SegmentedControl} from '@/components/blocks/SegmentedControl/SegmentedCo
 import {Text} from '@/components/blocks/Text/Text';
 import {OfflineBanner} from '@/components/screens/common/OfflineBanner/OfflineBanner';
 import {useHasUnreadMessages} from '@/hooks/useHasUnreadMessages';
-import type {LiveQuery} from '@/hooks/useLiveQuery';
 import {getCoverPalette} from '@/theme/identityColors';
 import {useGroupRequests} from '../../hooks/useGroupRequests';
 import {GROUP_SEGMENTS, type GroupSegment} from '../groupSegment';
@@ -22,21 +21,24 @@ const SHEET_OVERLAP = 24;
 
 interface GroupHeaderProps {
   group: Group;
-  membershipQuery: LiveQuery<GroupMember | null>;
+  /** The `dataUpdatedAt` of the group's query. */
+  updatedAt: number;
+  /** Undefined while it loads. */
+  membership: GroupMember | null | undefined;
   segment: GroupSegment;
   onSegmentChange: (segment: GroupSegment) => void;
 }
 
 export function GroupHeader({
   group,
-  membershipQuery,
+  updatedAt,
+  membership,
   segment,
   onSegmentChange,
 }: GroupHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const membership = membershipQuery.data;
   const requests = useGroupRequests(group.id, membership?.role === 'admin');
   const hasUnreadChat =
     useHasUnreadMessages(group.id, group.lastMessageAt) && membership?.status === 'active';
@@ -62,7 +64,7 @@ export function GroupHeader({
           <Text color="muted">{facts.join(' · ')}</Text>
         </View>
         {group.description !== null && <GroupDescription text={group.description} />}
-        <OfflineBanner updatedAt={membershipQuery.dataUpdatedAt} />
+        <OfflineBanner updatedAt={updatedAt} />
         {membership?.status === 'pending' && (
           <Banner tone="warning" icon="clock-outline" message={t('groups.page.pending')} />
         )}

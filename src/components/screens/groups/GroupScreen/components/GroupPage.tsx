@@ -4,7 +4,6 @@ import type {Group, GroupMember} from '@sillage/domain/groups/group';
 import {type ReactElement, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Screen} from '@/components/blocks/Screen/Screen';
-import type {LiveQuery} from '@/hooks/useLiveQuery';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
 import {loadNextPage} from '@/utils/paging';
 import type {GroupSegment} from '../groupSegment';
@@ -19,14 +18,16 @@ import {SegmentFooter} from './SegmentFooter';
 
 interface GroupPageProps {
   group: Group;
-  membershipQuery: LiveQuery<GroupMember | null>;
+  /** The `dataUpdatedAt` of the group's query. */
+  updatedAt: number;
+  /** Undefined while it loads. */
+  membership: GroupMember | null | undefined;
   onDelete: () => void;
 }
 
-export function GroupPage({group, membershipQuery, onDelete}: GroupPageProps): ReactElement {
+export function GroupPage({group, updatedAt, membership, onDelete}: GroupPageProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const membership = membershipQuery.data;
   const isMember = membership?.status === 'active';
   const [chosenSegment, setChosenSegment] = useState<GroupSegment>('outings');
   const [isCoverHidden, setIsCoverHidden] = useState(false);
@@ -84,7 +85,8 @@ export function GroupPage({group, membershipQuery, onDelete}: GroupPageProps): R
         ListHeaderComponent={
           <GroupHeader
             group={group}
-            membershipQuery={membershipQuery}
+            updatedAt={updatedAt}
+            membership={membership}
             segment={segment}
             onSegmentChange={handleSegmentChange}
           />
