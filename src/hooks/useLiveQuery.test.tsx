@@ -1,5 +1,5 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {act, render, renderHook, screen} from '@testing-library/react-native';
+import {act, render, renderHook, screen, waitFor} from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
 import {Provider as JotaiProvider} from 'jotai';
 import {memo, useState, type ReactNode} from 'react';
@@ -8,6 +8,7 @@ import {z} from 'zod';
 import type {Observer} from '@/types/Observer';
 import {useIsOnline} from './useIsOnline';
 import {useLiveQuery} from './useLiveQuery';
+import {usePagedLiveQuery} from './usePagedLiveQuery';
 
 function Providers({children}: {children: ReactNode}) {
   const [client] = useState(() => new QueryClient({defaultOptions: {queries: {gcTime: Infinity}}}));
@@ -36,6 +37,22 @@ test('follows the new key when a memoised row is recycled', async () => {
   screen.rerender(<GroupRow groupId="b" />);
 
   expect(await screen.findByText('Group b')).toBeOnTheScreen();
+});
+
+test('drops the loaded pages when a recycled row shows another list', async () => {
+  const subscribe = jest.fn((_maxCount: number, _observer: Observer<string[]>) => noop);
+  const {result, rerender} = renderHook(
+    (groupId: string) =>
+      usePagedLiveQuery({getQueryKey: (maxCount) => [groupId, maxCount], subscribe, pageSize: 1}),
+    {wrapper: Providers, initialProps: 'a'},
+  );
+  act(() => subscribe.mock.calls[0]?.[1].next(['Nora']));
+  await waitFor(() => expect(result.current.hasMore).toBe(true));
+  act(() => result.current.loadMore());
+
+  rerender('b');
+
+  expect(result.current).toMatchObject({data: undefined, hasMore: false});
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type {QueryKey} from '@tanstack/react-query';
+import {hashKey, type QueryKey} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Observer, Unsubscribe} from '@/types/Observer';
 import {type LiveQuery, useLiveQuery} from './useLiveQuery';
@@ -8,6 +8,9 @@ export const LIVE_PAGE_SIZE = 20;
 interface PagedLiveQueryOptions<Item> {
   getQueryKey: (maxCount: number) => QueryKey;
   subscribe: (maxCount: number, observer: Observer<Item[]>) => Unsubscribe;
+  /** The first `maxCount`. */
+  pageSize?: number;
+  isEnabled?: boolean;
 }
 
 export interface PagedLiveQuery<Item> extends LiveQuery<Item[]> {
@@ -16,25 +19,37 @@ export interface PagedLiveQuery<Item> extends LiveQuery<Item[]> {
   loadMore: () => void;
 }
 
+interface Paging<Item> {
+  /** Identifies the list, which changes when a row is recycled. */
+  firstPageHash: string;
+  maxCount: number;
+  previousData?: Item[];
+}
+
 /** A live list whose limit grows on demand. The loaded items stay while the next ones load. */
 export function usePagedLiveQuery<Item>({
   getQueryKey,
   subscribe,
+  pageSize = LIVE_PAGE_SIZE,
+  isEnabled = true,
 }: PagedLiveQueryOptions<Item>): PagedLiveQuery<Item> {
-  const [maxCount, setMaxCount] = useState(LIVE_PAGE_SIZE);
-  const [previousData, setPreviousData] = useState<Item[]>();
+  const firstPageHash = hashKey(getQueryKey(pageSize));
+  const firstPage: Paging<Item> = {firstPageHash, maxCount: pageSize};
+  const [paging, setPaging] = useState(firstPage);
+  const {maxCount, previousData} =
+    isEnabled && paging.firstPageHash === firstPageHash ? paging : firstPage;
   const query = useLiveQuery<Item[]>({
     queryKey: getQueryKey(maxCount),
     subscribe: (observer) => subscribe(maxCount, observer),
+    isEnabled,
   });
   const isLoadingMore = query.data === undefined && previousData !== undefined;
   const hasMore = isLoadingMore || query.data?.length === maxCount;
 
   function loadMore(): void {
     if (hasMore && !isLoadingMore) {
-      setPreviousData(query.data);
       // A new listener reads its rows again; doubling keeps the total proportional to the rows.
-      setMaxCount(maxCount * 2);
+      setPaging({firstPageHash, maxCount: maxCount * 2, previousData: query.data});
     }
   }
 

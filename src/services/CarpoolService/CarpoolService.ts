@@ -20,9 +20,6 @@ import type {Observer, Unsubscribe} from '@/types/Observer';
 import type {FirebaseClient} from '../FirebaseClient/FirebaseClient';
 import {watchDocument, watchDocuments} from '../FirebaseClient/snapshots';
 
-/** Covers a full car. Later requests appear as the driver answers the oldest ones. */
-const SEAT_QUERY_LIMIT = 20;
-
 type OfferKey = CallablePayload<'requestCarpoolSeat'>;
 type SeatKey = CallablePayload<'confirmCarpoolSeat'>;
 
@@ -72,13 +69,14 @@ export class CarpoolService {
   watchOfferSeats(
     {activityId, offerId}: OfferKey,
     status: CarpoolSeat['status'],
+    maxCount: number,
     observer: Observer<CarpoolSeat[]>,
   ): Unsubscribe {
     const seatsQuery = query(
       collection(this.getOffersRef(activityId), offerId, 'seats'),
       where('status', '==', status),
       orderBy('createdAt'),
-      limit(SEAT_QUERY_LIMIT),
+      limit(maxCount),
     );
     return watchDocuments(seatsQuery, carpoolSeatSchema, observer);
   }

@@ -125,7 +125,10 @@ export class GroupService {
   /** Longest-standing first. */
   async fetchMembers(groupId: string, cursor: Cursor | null): Promise<Page<GroupMember>> {
     const members = await fetchDocuments(
-      query(this.createMembersQuery(groupId, 'active'), ...startAfterCursor(cursor)),
+      query(
+        this.createMembersQuery(groupId, 'active', GROUP_PAGE_SIZE),
+        ...startAfterCursor(cursor),
+      ),
       groupMemberSchema,
     );
     return createPage(members, GROUP_PAGE_SIZE, ({joinedAt, userId}) =>
@@ -133,9 +136,10 @@ export class GroupService {
     );
   }
 
-  /** The oldest GROUP_PAGE_SIZE requests. Each answered request is replaced by the next. */
-  watchRequests(groupId: string, observer: Observer<GroupMember[]>): Unsubscribe {
-    return watchDocuments(this.createMembersQuery(groupId, 'pending'), groupMemberSchema, observer);
+  /** The oldest `maxCount` requests. Each answered request is replaced by the next. */
+  watchRequests(groupId: string, maxCount: number, observer: Observer<GroupMember[]>): Unsubscribe {
+    const requestsQuery = this.createMembersQuery(groupId, 'pending', maxCount);
+    return watchDocuments(requestsQuery, groupMemberSchema, observer);
   }
 
   createGroup(payload: CallablePayload<'createGroup'>): Promise<void> {
@@ -178,13 +182,17 @@ export class GroupService {
     return this.firebase.callFunction('transferGroupAdmin', payload);
   }
 
-  private createMembersQuery(groupId: string, status: GroupMember['status']): Query {
+  private createMembersQuery(
+    groupId: string,
+    status: GroupMember['status'],
+    maxCount: number,
+  ): Query {
     return query(
       collection(this.firebase.firestore, 'groups', groupId, 'members'),
       where('status', '==', status),
       orderBy('joinedAt'),
       orderBy(documentId()),
-      limit(GROUP_PAGE_SIZE),
+      limit(maxCount),
     );
   }
 }

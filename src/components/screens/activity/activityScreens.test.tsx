@@ -9,10 +9,12 @@ import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {createClub} from '@tests/support/app/groupActions';
 import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
+import {storeBlockedRequests} from '@tests/support/app/storeBlockedRequests';
 import {createMember} from '@tests/support/app/testMembers';
 import {buildParticipation} from '@tests/support/documentFactories';
 import {addMinutes} from 'date-fns';
 import {range} from 'es-toolkit';
+import {LIVE_PAGE_SIZE} from '@/hooks/usePagedLiveQuery';
 
 async function createJoinedScenario(overrides?: Parameters<typeof createActivityScenario>[0]) {
   const scenario = await createActivityScenario(overrides);
@@ -192,6 +194,21 @@ describe('RequestsScreen', () => {
 
     await screen.findByText('You blocked Nora.');
     expect(await screen.findByText('No request waiting')).toBeOnTheScreen();
+  });
+
+  test('shows a request that follows a full page of blocked members’ requests', async () => {
+    const {organiser, member, activityId} = await createActivityScenario();
+    await member.firebase.callFunction('requestParticipation', {activityId});
+    await storeBlockedRequests(organiser, LIVE_PAGE_SIZE, (userId, createdAt) =>
+      writeDocument(
+        `activities/${activityId}/participations/${userId}`,
+        buildParticipation({activityId, userId, createdAt}),
+      ),
+    );
+
+    renderApp(organiser, {path: `activities/${activityId}/requests`});
+
+    expect(await screen.findByRole('button', {name: 'Accept Nora'})).toBeOnTheScreen();
   });
 
   test('loads the 21st request only on demand', async () => {

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {proposeActivity} from '@tests/support/app/activityActions';
 import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {createClub, storeMembership} from '@tests/support/app/groupActions';
 import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
+import {storeBlockedRequests} from '@tests/support/app/storeBlockedRequests';
 import {createMember} from '@tests/support/app/testMembers';
 import {range} from 'es-toolkit';
 import {GROUP_PAGE_SIZE, GroupService} from '@/services/GroupService/GroupService';
@@ -78,6 +79,30 @@ test('hides the request of a blocked member', async () => {
 
   expect(await screen.findByRole('button', {name: 'Accept Malik'})).toBeOnTheScreen();
   expect(screen.queryByText('Nora')).not.toBeOnTheScreen();
+});
+
+test('shows a request that follows a full page of blocked members’ requests', async () => {
+  const {admin, groupId, path} = await createClub('pending');
+  await storeBlockedRequests(admin, GROUP_PAGE_SIZE, (userId, joinedAt) =>
+    storeMembership(groupId, {userId, joinedAt, status: 'pending'}),
+  );
+
+  renderApp(admin, {path: `${path}/requests`});
+
+  expect(await screen.findByRole('button', {name: 'Accept Nora'})).toBeOnTheScreen();
+});
+
+test('shows the offline banner on a group opened from its card', async () => {
+  const name = `Club ${randomUUID().slice(0, 8)}`;
+  const {member} = await createClub(null, {name});
+  const device = renderApp(member, {path: 'groups'});
+  fireEvent.changeText(await screen.findByRole('searchbox'), name);
+  const card = await screen.findByRole('button', {name: new RegExp(name)});
+  await act(async () => device.network.setConnected(false));
+
+  fireEvent.press(card);
+
+  expect(screen.getByText(/You’re offline. Last updated/)).toBeOnTheScreen();
 });
 
 test('drops a removed member from the list', async () => {

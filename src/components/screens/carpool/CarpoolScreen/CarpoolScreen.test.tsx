@@ -1,10 +1,13 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createActivityScenario, joinActivity} from '@tests/support/app/activityActions';
 import {offerRide, takeSeat} from '@tests/support/app/carpoolActions';
+import {readDocument, writeDocument} from '@tests/support/app/emulatorData';
 import {pressButton} from '@tests/support/app/pressButton';
 import {renderApp} from '@tests/support/app/renderApp';
+import {storeBlockedRequests} from '@tests/support/app/storeBlockedRequests';
 import type {TestMember} from '@tests/support/app/testMembers';
 import {addDays} from 'date-fns';
+import {LIVE_PAGE_SIZE} from '@/hooks/usePagedLiveQuery';
 
 function openCarpool(member: TestMember, activityId: string) {
   renderApp(member, {path: `activities/${activityId}/carpool`});
@@ -58,6 +61,20 @@ test('takes a seat when the driver confirms a request', async () => {
   await pressButton('Confirm Nora');
 
   expect(await screen.findByText('1 seat left')).toBeOnTheScreen();
+});
+
+test('shows a request that follows a full page of blocked members’ requests', async () => {
+  const {driver, rider, activityId, offerKey} = await createOfferScenario();
+  await rider.firebase.callFunction('requestCarpoolSeat', offerKey);
+  const seatsPath = `activities/${activityId}/carpoolOffers/${offerKey.offerId}/seats`;
+  const seat = await readDocument(`${seatsPath}/${rider.uid}`);
+  await storeBlockedRequests(driver, LIVE_PAGE_SIZE, (userId, createdAt) =>
+    writeDocument(`${seatsPath}/${userId}`, {...seat, userId, alias: 'Hugo', createdAt}),
+  );
+
+  openCarpool(driver, activityId);
+
+  expect(await screen.findByRole('button', {name: 'Confirm Nora'})).toBeOnTheScreen();
 });
 
 test('frees the seat that a rider gives up', async () => {

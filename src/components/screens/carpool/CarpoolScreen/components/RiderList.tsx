@@ -10,7 +10,7 @@ import {useOfferSeats} from '../hooks/useOfferSeats';
 export function RiderList({offer}: {offer: CarpoolOffer}): ReactElement {
   const {t} = useTranslation();
   const ownUserId = useUserId();
-  const seats = useOfferSeats(offer, 'confirmed');
+  const {data: seats = []} = useOfferSeats(offer, 'confirmed');
 
   return (
     <View className="mt-3 min-h-7 flex-row flex-wrap items-center gap-1.5">

@@ -5,15 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider} from '@/components/blocks/Divider/Divider';
 import {Text} from '@/components/blocks/Text/Text';
-import {useBlockedUserIds} from '@/hooks/useBlockedUsers';
+import {useUnblockedRequests} from '@/hooks/useUnblockedRequests';
 import {useOfferSeats} from '../hooks/useOfferSeats';
 import {SeatRequestRow} from './SeatRequestRow';
 
 /** The requests that wait for the driver's answer. */
 export function SeatRequests({offer}: {offer: CarpoolOffer}): ReactElement | null {
   const {t} = useTranslation();
-  const blockedUserIds = useBlockedUserIds();
-  const seats = useOfferSeats(offer, 'requested').filter(({userId}) => !blockedUserIds.has(userId));
+  const {data: seats = []} = useUnblockedRequests(useOfferSeats(offer, 'requested'));
   const isFull = getRemainingSeatCount(offer) <= 0;
 
   if (seats.length === 0) {

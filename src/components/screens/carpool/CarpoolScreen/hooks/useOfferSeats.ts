@@ -1,17 +1,16 @@
 import type {CarpoolOffer, CarpoolSeat} from '@sillage/domain/carpool/carpool';
 import {useDependencies} from '@/hooks/useDependencies';
-import {useLiveQuery} from '@/hooks/useLiveQuery';
+import {type PagedLiveQuery, usePagedLiveQuery} from '@/hooks/usePagedLiveQuery';
 
-/** Empty while it loads. */
+/** The first page covers a full car. Later requests appear as the driver answers the oldest ones. */
 export function useOfferSeats(
   {activityId, id: offerId}: CarpoolOffer,
   status: CarpoolSeat['status'],
-): CarpoolSeat[] {
+): PagedLiveQuery<CarpoolSeat> {
   const {carpoolService} = useDependencies();
-  const {data} = useLiveQuery<CarpoolSeat[]>({
-    queryKey: ['carpoolSeats', activityId, offerId, status],
-    subscribe: (observer) =>
-      carpoolService.watchOfferSeats({activityId, offerId}, status, observer),
+  return usePagedLiveQuery<CarpoolSeat>({
+    getQueryKey: (maxCount) => ['carpoolSeats', activityId, offerId, status, maxCount],
+    subscribe: (maxCount, observer) =>
+      carpoolService.watchOfferSeats({activityId, offerId}, status, maxCount, observer),
   });
-  return data ?? [];
 }
