@@ -58,3 +58,14 @@ test('reconnects to Firestore after the root was unmounted while offline', async
 
   expect(await screen.findByText('Renamed')).toBeOnTheScreen();
 });
+
+test('erases the shared exports when the Auth session ends', async () => {
+  const member = await createMember();
+  const {shareSheet} = renderApp(member);
+  await screen.findByRole('tab', {name: 'Discover'});
+  shareSheet.eraseSharedFiles.mockClear();
+
+  await member.firebase.auth.signOut();
+
+  await waitFor(() => expect(shareSheet.eraseSharedFiles).toHaveBeenCalledTimes(1));
+});

@@ -1,4 +1,5 @@
-import {useSetAtom} from 'jotai';
+import {attemptAsync} from 'es-toolkit';
+import {useAtom, useSetAtom} from 'jotai';
 import {type ReactNode, useEffect, useState} from 'react';
 import {useDependencies} from '@/hooks/useDependencies';
 import {userIdAtom} from '@/state/sessionAtoms';
@@ -6,9 +7,9 @@ import {loadStoredValuesAtom} from '@/state/storedValues';
 
 /** Loads the stored session and settings, then keeps the session in step with Firebase Auth. */
 export function SessionProvider({children}: {children: ReactNode}): ReactNode {
-  const {authService, linkService} = useDependencies();
+  const {authService, linkService, shareSheet} = useDependencies();
   const loadStoredValues = useSetAtom(loadStoredValuesAtom);
-  const setUserId = useSetAtom(userIdAtom);
+  const [userId, setUserId] = useAtom(userIdAtom);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -19,6 +20,13 @@ export function SessionProvider({children}: {children: ReactNode}): ReactNode {
     () => (isLoaded ? authService.watchUserId(setUserId) : undefined),
     [authService, isLoaded, setUserId],
   );
+
+  // Also covers a session that Auth ends, such as that of an account deleted on another phone.
+  useEffect(() => {
+    if (isLoaded && userId === null) {
+      void attemptAsync(() => shareSheet.eraseSharedFiles());
+    }
+  }, [isLoaded, shareSheet, userId]);
 
   useEffect(() => linkService.collectLinks(), [linkService]);
 
