@@ -1,6 +1,6 @@
 import {renderBlock} from '@tests/support/renderBlock';
 import {noop} from 'es-toolkit';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {PinStatus} from './PinStatus';
 
 test.each([
@@ -9,6 +9,7 @@ test.each([
 ])(
   'on iOS, announces $expectedCalls when commune is $commune',
   async ({commune, expectedCalls}) => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
 
     await renderBlock(
