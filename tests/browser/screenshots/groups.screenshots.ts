@@ -29,6 +29,17 @@ test('groups tab', async ({openApp, t, consoleMonitor}) => {
   await captureScreen(page, 'groups/search-offline');
 });
 
+test('group opened offline', async ({openApp, consoleMonitor}) => {
+  consoleMonitor.allowMessages(/ERR_INTERNET_DISCONNECTED|@firebase\/firestore/);
+  const page = await openApp({member: TEST_LOGINS.nora, path: 'groups'});
+  await expect(page.getByText('Cyclos des Aravis')).toBeAttached();
+  await setOffline(page, true);
+
+  await page.getByText('Cyclos des Aravis').click();
+  await expect(page.getByRole('heading', {name: 'Cyclos des Aravis'})).toBeVisible();
+  await captureScreen(page, 'groups/page-offline');
+});
+
 test('first group', async ({openApp, t}) => {
   const member = await createMember({homeLabel: 'Brest', homeLat: 48.39, homeLon: -4.49});
   const page = await openApp({member, path: 'groups'});

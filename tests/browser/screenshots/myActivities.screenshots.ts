@@ -1,9 +1,11 @@
 import {TEST_LOGINS} from '@dev/seed/testLogins';
 import {expect} from '@playwright/test';
+import {getFirestore} from 'firebase-admin/firestore';
 import {captureScreen} from '../support/captureScreen';
 import {setOffline} from '../support/connection';
 import {test} from '../support/fixtures';
 import {createMember} from '../support/members';
+import {storeJoinedActivity} from '../support/storeJoinedActivity';
 
 test('my activities', async ({openApp, t, consoleMonitor}) => {
   const page = await openApp({member: TEST_LOGINS.camille, path: 'my-activities'});
@@ -27,6 +29,25 @@ test('my activities', async ({openApp, t, consoleMonitor}) => {
   await setOffline(page, true);
   await expect(page.getByRole('status').first()).toBeVisible();
   await captureScreen(page, 'myActivities/pending-offline');
+});
+
+test('my activities, with a failed read of the past ones', async ({openApp, t}) => {
+  const {member} = await storeJoinedActivity();
+  // A past participation that fails its schema.
+  await getFirestore()
+    .doc(`activities/${member.uid}/participations/${member.uid}`)
+    .set({
+      activityId: member.uid,
+      userId: member.uid,
+      role: 'participant',
+      status: 'accepted',
+      endAt: new Date(0),
+    });
+  const page = await openApp({member, path: 'my-activities'});
+
+  await page.getByText(t('myActivities.sections.joined')).click();
+  await expect(page.getByRole('button', {name: t('common.retry')})).toBeVisible();
+  await captureScreen(page, 'myActivities/past-error');
 });
 
 test('my activities and the inbox, empty', async ({openApp, t}) => {
