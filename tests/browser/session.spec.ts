@@ -7,7 +7,10 @@ test('keeps the member signed in after a restart', async ({openApp}) => {
   const page = await openApp({member: await createMember()});
   await expect(page.getByRole('tab', {name: 'Discover'})).toBeVisible();
 
-  await page.reload();
+  // Not a reload: an unloading page can log the failure of the Firestore channel that it is opening.
+  await page.close();
+  const restartedPage = await page.context().newPage();
+  await restartedPage.goto('/');
 
-  await expect(page.getByRole('tab', {name: 'Discover'})).toBeVisible();
+  await expect(restartedPage.getByRole('tab', {name: 'Discover'})).toBeVisible();
 });
